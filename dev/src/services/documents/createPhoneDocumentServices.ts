@@ -1,0 +1,6 @@
+import type { CoreServices } from '@rolelight/frontend/src/services/core/types';
+import type { DocumentServices } from '@rolelight/frontend/src/services/documents/types';
+
+export function createPhoneDocumentServices(_coreServices: CoreServices): DocumentServices {
+  return {};
+}

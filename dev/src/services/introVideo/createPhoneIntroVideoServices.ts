@@ -1,0 +1,6 @@
+import type { CoreServices } from '@rolelight/frontend/src/services/core/types';
+import type { IntroVideoServices } from '@rolelight/frontend/src/services/introVideo/types';
+
+export function createPhoneIntroVideoServices(_coreServices: CoreServices): IntroVideoServices {
+  return {};
+}

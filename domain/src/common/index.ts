@@ -1,0 +1,4 @@
+export * from './arrays';
+export * from './durations';
+export * from './joinWindow';
+export * from './names';

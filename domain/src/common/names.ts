@@ -1,0 +1,4 @@
+/** Returns the comparison key of a skill or criterion name: trimmed and case-insensitive. */
+export function normalizeName(name: string): string {
+  return name.trim().toLowerCase();
+}

@@ -1,0 +1,50 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CriterionScore, SetupStep } from '@rolelight/domain';
+
+export type TabParamList = {
+  Home: undefined;
+  Applications: undefined;
+  Interviews: { tab?: 'upcoming' | 'past' } | undefined;
+  Feedback: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  CreateAccount: undefined;
+  ForgotPassword: { email: string };
+  Setup: undefined;
+  ProfileImport: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  JobDetail: { jobId: string };
+  AllJobs: undefined;
+  SavedJobs: undefined;
+  SkillInsights: undefined;
+  SkillJobs: { skillName: string };
+  ApplicationDetail: { applicationId: string };
+  InterviewDetail: { interviewId: string };
+  InterviewRoom: { interviewId: string };
+  DeviceCheck: undefined;
+  FeedbackDetail: { feedbackId: string };
+  CriterionTrend: Pick<CriterionScore, 'category' | 'criterion'>;
+  EditProfileSection: { section: SetupStep };
+  Settings: undefined;
+  ProfileVisibility: undefined;
+  DataPolicy: undefined;
+  DeleteAccount: undefined;
+};
+
+export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  NativeStackScreenProps<RootStackParamList>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,3 @@
+export function ApplicationDetailScreen(): null {
+  return null;
+}

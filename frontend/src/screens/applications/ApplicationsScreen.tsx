@@ -1,0 +1,3 @@
+export function ApplicationsScreen(): null {
+  return null;
+}

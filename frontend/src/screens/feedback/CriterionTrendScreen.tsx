@@ -1,0 +1,3 @@
+export function CriterionTrendScreen(): null {
+  return null;
+}

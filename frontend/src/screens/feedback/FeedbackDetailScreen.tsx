@@ -1,0 +1,3 @@
+export function FeedbackDetailScreen(): null {
+  return null;
+}

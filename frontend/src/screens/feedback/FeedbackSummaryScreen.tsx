@@ -1,0 +1,3 @@
+export function FeedbackSummaryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function InterviewDetailScreen(): null {
+  return null;
+}

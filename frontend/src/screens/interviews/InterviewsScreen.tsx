@@ -1,0 +1,3 @@
+export function InterviewsScreen(): null {
+  return null;
+}

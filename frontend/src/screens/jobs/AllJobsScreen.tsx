@@ -1,0 +1,3 @@
+export function AllJobsScreen(): null {
+  return null;
+}

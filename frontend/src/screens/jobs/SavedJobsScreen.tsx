@@ -1,0 +1,3 @@
+export function SavedJobsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SkillInsightsScreen(): null {
+  return null;
+}

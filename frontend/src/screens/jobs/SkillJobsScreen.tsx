@@ -1,0 +1,3 @@
+export function SkillJobsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProfileImportScreen(): null {
+  return null;
+}

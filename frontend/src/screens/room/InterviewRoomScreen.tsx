@@ -1,0 +1,3 @@
+export function InterviewRoomScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DataPolicyScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProfileVisibilityScreen(): null {
+  return null;
+}

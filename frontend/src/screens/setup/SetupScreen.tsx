@@ -1,0 +1,3 @@
+export function SetupScreen(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type { CoreServices } from '../core/types';
+import type { NotificationServices } from './types';
+
+export function createNotificationServices(_coreServices: CoreServices): NotificationServices {
+  return {};
+}
