@@ -1,0 +1,14 @@
+import type { MatchCandidate } from '../jobs';
+import type { ProfileFields } from '../records';
+import { getTotalExperienceMonths, type ExperienceFields } from './experienceMonths';
+
+/** Skills of both kinds count as held. `now` is in epoch milliseconds. */
+export function buildMatchCandidate(
+  profile: ExperienceFields & Pick<ProfileFields, 'skills'>,
+  now: number,
+): MatchCandidate {
+  return {
+    skillNames: Object.values(profile.skills).map((skill) => skill.name),
+    totalExperienceMonths: getTotalExperienceMonths(profile, now),
+  };
+}

@@ -1,0 +1,27 @@
+import { normalizeName } from '../common';
+import { PROFILE_LIMITS, type ProfileFields, type Skill } from '../records';
+
+export type SkillKind = Skill['kind'];
+export type SkillLevel = Skill['level'];
+
+export const SKILL_COUNT_LIMITS: Record<SkillKind, number> = {
+  primary: PROFILE_LIMITS.primarySkillMaxCount,
+  secondary: PROFILE_LIMITS.secondarySkillMaxCount,
+};
+
+/** Matches show, and the Skills section is complete, from the first primary skill. */
+export function hasPrimarySkill(profile: Pick<ProfileFields, 'skills'>): boolean {
+  return Object.values(profile.skills).some((skill) => skill.kind === 'primary');
+}
+
+export function hasSkillNamed(skills: Pick<Skill, 'name'>[], name: string): boolean {
+  return skills.some((skill) => normalizeName(skill.name) === normalizeName(name));
+}
+
+export function countSkills(skills: Pick<Skill, 'kind'>[], kind: SkillKind): number {
+  return skills.filter((skill) => skill.kind === kind).length;
+}
+
+export function canAddSkill(skills: Pick<Skill, 'kind'>[], kind: SkillKind): boolean {
+  return countSkills(skills, kind) < SKILL_COUNT_LIMITS[kind];
+}
