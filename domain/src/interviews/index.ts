@@ -1,1 +1,2 @@
-export {};
+export * from './interviewOutcome';
+export * from './slotAcceptance';
