@@ -1,1 +1,4 @@
-export {};
+export * from './connectionQuality';
+export * from './connectionState';
+export * from './roomAccess';
+export * from './signallingRecords';
