@@ -25,3 +25,6 @@ export const criterionScoreSchema = z.object({
   note: z.string().nullable().default(null),
 });
 export type CriterionScore = z.infer<typeof criterionScoreSchema>;
+
+export const scoredFeedbackSchema = feedbackSchema.extend({ scores: z.array(criterionScoreSchema) });
+export type ScoredFeedback = z.infer<typeof scoredFeedbackSchema>;

@@ -1,10 +1,9 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 import type { Services } from '../services/types';
+import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (!services) throw new Error('useServices requires a ServicesContext ancestor');
-  return services;
+  return useRequiredContext(ServicesContext, 'ServicesContext');
 }

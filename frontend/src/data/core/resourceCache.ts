@@ -1,0 +1,112 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { UseQueryOptions } from '@tanstack/react-query';
+import type { Edit } from '../queue/edit';
+import type { AccountStorage } from './accountStorage';
+import { OfflineError } from './connection';
+import type { Connection } from './connection';
+import type { DataContext } from './listeners';
+import { applyEdit } from './resource';
+import type { Resource } from './resource';
+
+/** Connects Firestore listeners, TanStack Query and the stored copy of each resource. */
+export interface ResourceCache {
+  queryClient: QueryClient;
+  getQueryOptions<Value>(resource: Resource<Value>): UseQueryOptions<Value>;
+  /** Keeps an acknowledged edit visible between its removal from the queue and the next snapshot. */
+  commitEdit(edit: Edit): void;
+  close(): void;
+}
+
+export function getResourceStorageKey(resourceKey: string): string {
+  return `cache/${resourceKey}`;
+}
+
+export function createResourceCache(
+  context: DataContext,
+  storage: AccountStorage,
+  connection: Connection,
+): ResourceCache {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', refetchOnReconnect: true, retry: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  const subscriptions = new Map<unknown, { resource: Resource<unknown>; unsubscribe: () => void }>();
+
+  function storeValue<Value>(resource: Resource<Value>, value: Value): void {
+    const previousValue = queryClient.getQueryData([resource.key]);
+    queryClient.setQueryData([resource.key], value);
+    // Structural sharing keeps the previous reference when the value is equal.
+    if (queryClient.getQueryData([resource.key]) !== previousValue) {
+      void storage.write(getResourceStorageKey(resource.key), value);
+    }
+  }
+
+  function stopSubscription(resourceKey: unknown): void {
+    subscriptions.get(resourceKey)?.unsubscribe();
+    subscriptions.delete(resourceKey);
+  }
+
+  /** Resolves with the first value, or rejects when offline. The listener continues in both cases. */
+  function startSubscription<Value>(resource: Resource<Value>): Promise<Value> {
+    return new Promise((resolve, reject) => {
+      function rejectIfOffline(): void {
+        if (connection.store.getState().isOffline) reject(new OfflineError(`loading ${resource.key}`));
+      }
+      const unsubscribeFromConnection = connection.store.subscribe(rejectIfOffline);
+      const unsubscribeFromServer = resource.createListener(context)(
+        (value) => {
+          storeValue(resource, value);
+          connection.recordSync();
+          resolve(value);
+        },
+        (error) => {
+          stopSubscription(resource.key);
+          context.crashReporter.reportError(error);
+          reject(error);
+        },
+      );
+      // Stopping the previous listener second lets Firestore reuse its target instead of reading again.
+      stopSubscription(resource.key);
+      subscriptions.set(resource.key, {
+        resource,
+        unsubscribe() {
+          unsubscribeFromConnection();
+          unsubscribeFromServer();
+        },
+      });
+      rejectIfOffline();
+    });
+  }
+
+  queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type === 'observerRemoved' && query.getObserversCount() === 0) {
+      stopSubscription(query.queryKey[0]);
+      void query.cancel({ revert: true });
+    }
+  });
+
+  return {
+    queryClient,
+
+    getQueryOptions: (resource) => ({
+      queryKey: [resource.key],
+      queryFn: () => startSubscription(resource),
+      initialData: () => storage.read(getResourceStorageKey(resource.key), resource.schema),
+      staleTime: () => (subscriptions.has(resource.key) ? Infinity : 0),
+    }),
+
+    commitEdit(edit) {
+      for (const { resource } of subscriptions.values()) {
+        const value = queryClient.getQueryData([resource.key]);
+        if (value !== undefined) storeValue(resource, applyEdit(resource, value, edit, context.uid));
+      }
+    },
+
+    close() {
+      [...subscriptions.keys()].forEach(stopSubscription);
+      queryClient.clear();
+    },
+  };
+}

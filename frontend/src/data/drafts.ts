@@ -1,0 +1,115 @@
+import { draftSchema } from '@rolelight/domain';
+import type { Draft } from '@rolelight/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
+import type { z } from 'zod';
+import { useAccount } from '../contexts/AccountContext';
+import { defineCollectionResource } from './core/resource';
+import { useResource } from './core/useResource';
+import type { DocumentWrite, FormDraft, NewEdit } from './queue/edit';
+import { useEditQueueState } from './queue/useEditQueue';
+import type { Account } from './session/account';
+
+const AUTOSAVE_DELAY_MS = 600;
+
+const getDraftsPath = (uid: string): string => `profiles/${uid}/drafts`;
+
+export const draftsResource = defineCollectionResource({ key: 'drafts', schema: draftSchema, getPath: getDraftsPath });
+
+export function useDrafts(): UseQueryResult<Draft[]> {
+  return useResource(draftsResource);
+}
+
+function buildDraftDeletion(uid: string, key: string): DocumentWrite {
+  return { type: 'delete', path: `${getDraftsPath(uid)}/${key}` };
+}
+
+/** Makes `edit` delete the form's draft when it is accepted and keep the typed values when it is refused. */
+export function attachDraft(uid: string, edit: NewEdit, draft: FormDraft | undefined): NewEdit {
+  return draft ? { ...edit, draft, writes: [...edit.writes, buildDraftDeletion(uid, draft.key)] } : edit;
+}
+
+export interface DraftWriter<Values> {
+  /** Call on every change. The draft is saved after a pause, on unmount and when the app leaves the foreground. */
+  saveDraft(values: Values): void;
+  /** Cancels the autosave and returns the draft to pass along with the submitted edit. */
+  submitDraft(values: Values): FormDraft;
+  discardDraft(): void;
+}
+
+function createDraftWriter<Values>({ uid, queue }: Account, key: string): DraftWriter<Values> & { flush(): void } {
+  let unsavedDraft: FormDraft | undefined;
+  let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const buildDraft = (values: Values): FormDraft => ({ key, valuesJson: JSON.stringify(values) });
+
+  function cancelAutosave(): void {
+    clearTimeout(autosaveTimer);
+    unsavedDraft = undefined;
+  }
+
+  function flush(): void {
+    if (!unsavedDraft) return;
+    const fields = { valuesJson: unsavedDraft.valuesJson };
+    const write: DocumentWrite = { type: 'merge', path: `${getDraftsPath(uid)}/${key}`, fields };
+    void queue.enqueue({ writes: [write], refusalNotice: null, draft: unsavedDraft });
+    cancelAutosave();
+  }
+
+  return {
+    flush,
+    saveDraft(values) {
+      cancelAutosave();
+      unsavedDraft = buildDraft(values);
+      autosaveTimer = setTimeout(flush, AUTOSAVE_DELAY_MS);
+    },
+    submitDraft(values) {
+      cancelAutosave();
+      return buildDraft(values);
+    },
+    discardDraft() {
+      cancelAutosave();
+      void queue.discardDraft(key);
+      void queue.enqueue({ writes: [buildDraftDeletion(uid, key)], refusalNotice: null });
+    },
+  };
+}
+
+function parseDraftValues<Values>(valuesJson: string, schema: z.ZodType<Values>): Values | undefined {
+  try {
+    return schema.parse(JSON.parse(valuesJson));
+  } catch {
+    return undefined;
+  }
+}
+
+/**
+ * Keeps a form's typed values across restarts, devices and refused writes.
+ * `key` is a document id, and `schema` describes the unvalidated field values.
+ */
+export function useFormDraft<Values>(
+  key: string,
+  schema: z.ZodType<Values>,
+): DraftWriter<Values> & { draftValues: Values | undefined } {
+  const account = useAccount();
+  const writer = useMemo(() => createDraftWriter<Values>(account, key), [account, key]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', writer.flush);
+    return () => {
+      subscription.remove();
+      writer.flush();
+    };
+  }, [writer]);
+
+  const savedDraft = useDrafts().data?.find(({ id }) => id === key);
+  const refusedDraft = useEditQueueState(
+    ({ refusedEdits }) => refusedEdits.filter((edit) => edit.draft?.key === key).at(-1)?.draft,
+  );
+  const valuesJson = (refusedDraft ?? savedDraft)?.valuesJson;
+  const draftValues = useMemo(
+    () => (valuesJson === undefined ? undefined : parseDraftValues(valuesJson, schema)),
+    [schema, valuesJson],
+  );
+  return { ...writer, draftValues };
+}

@@ -1,0 +1,92 @@
+import { onAuthStateChanged, signOut } from 'firebase/auth';
+import { createStore } from 'zustand';
+import type { StoreApi } from 'zustand';
+import type { Services } from '../../services/types';
+import { QUEUE_STORAGE_KEY } from '../queue/editQueue';
+import { closeAccount, openAccount } from './account';
+import type { Account } from './account';
+
+const LAST_UID_KEY = 'session/lastUid';
+
+export interface SessionState {
+  isRestoring: boolean;
+  account: Account | null;
+}
+
+export interface Session {
+  store: StoreApi<SessionState>;
+  /** Follows Firebase Auth until the returned function is called. */
+  start(): () => void;
+  /** Also removes the account's data from the device, unsent edits included. */
+  signOut(): Promise<void>;
+}
+
+export function createSession(services: Services): Session {
+  const { firebase, storage, crashReporter } = services;
+  const store = createStore<SessionState>(() => ({ isRestoring: true, account: null }));
+  let lastTransition = Promise.resolve();
+
+  function enqueueTransition(transition: () => Promise<void> | void): Promise<void> {
+    lastTransition = lastTransition.then(transition).catch(crashReporter.reportError);
+    return lastTransition;
+  }
+
+  async function beginSession(uid: string): Promise<void> {
+    store.setState({ isRestoring: false, account: await openAccount(services, uid) });
+    await storage.setItem(LAST_UID_KEY, uid);
+  }
+
+  async function endSession(account: Account, retainedKeys: string[]): Promise<void> {
+    store.setState({ account: null });
+    closeAccount(account);
+    const removals = [
+      storage.removeItem(LAST_UID_KEY),
+      account.storage.remove(account.storage.listKeys().filter((key) => !retainedKeys.includes(key))),
+    ];
+    await Promise.all(removals.map((removal) => removal.catch(crashReporter.reportError)));
+  }
+
+  // Auth restores a session with a request that can take 60 s, so the last account opens before it answers.
+  async function restoreLastAccount(): Promise<void> {
+    const uid = await storage.getItem(LAST_UID_KEY);
+    if (uid) await beginSession(uid);
+  }
+
+  async function handleAuthChange(uid: string | undefined): Promise<void> {
+    const { account } = store.getState();
+    if (account && account.uid === uid) return;
+    if (account) {
+      // The session expired without a sign-out, so unsent edits wait for the next sign-in.
+      const hasPendingEdits = account.queue.store.getState().pendingEdits.length > 0;
+      await endSession(account, hasPendingEdits ? [QUEUE_STORAGE_KEY] : []);
+    }
+    if (uid) await beginSession(uid);
+    store.setState({ isRestoring: false });
+  }
+
+  return {
+    store,
+
+    start() {
+      void enqueueTransition(restoreLastAccount);
+      const unsubscribe = onAuthStateChanged(firebase.auth, (user) => {
+        void enqueueTransition(() => handleAuthChange(user?.uid));
+      });
+      return () => {
+        unsubscribe();
+        void enqueueTransition(() => {
+          const { account } = store.getState();
+          if (account) closeAccount(account);
+          store.setState({ isRestoring: true, account: null });
+        });
+      };
+    },
+
+    signOut: () =>
+      enqueueTransition(async () => {
+        const { account } = store.getState();
+        if (account) await endSession(account, []);
+        await signOut(firebase.auth);
+      }),
+  };
+}
