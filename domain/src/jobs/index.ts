@@ -1,1 +1,2 @@
+export * from './jobIndex';
 export * from './matchScore';
