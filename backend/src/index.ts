@@ -1,1 +1,8 @@
+export { reconcileApplication, scoreApplication } from './applications/functions';
 export { getServerTime } from './clock/functions';
+export {
+  cancelInterview,
+  closeExpiredInterviewsOnSchedule as closeExpiredInterviews,
+  completeInterview,
+} from './interviews/functions';
+export { acceptSlot, declineSlot } from './slots/functions';

@@ -1,0 +1,3 @@
+// The package's entry for scripts that hold their own Firestore handle. index.ts is the deployed entry.
+export { closeExpiredInterviews } from './interviews/closeExpiredInterviews';
+export { endInterview } from './interviews/endInterview';

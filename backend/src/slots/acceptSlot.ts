@@ -1,0 +1,62 @@
+import { getSlotRefusalReason, type Application, type Slot } from '@rolelight/domain';
+import { FieldValue, Timestamp, type DocumentData, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
+import type { CallableContext } from '../shared/callable';
+import { createRefusal } from '../shared/refusal';
+import { readOwnSlot } from './readOwnSlot';
+
+// An interview outlives its candidate's account, so neither its id nor `roomName` derives from the uid.
+function buildInterviewDocument(slot: Slot, application: Application): DocumentData {
+  return {
+    applicationId: application.id,
+    slotId: slot.id,
+    profileId: application.profileId,
+    companyId: application.companyId,
+    jobId: application.jobId,
+    roomName: randomUUID(),
+    status: 'scheduled',
+    startAt: Timestamp.fromMillis(slot.startAt),
+    durationMin: slot.durationMin,
+    startedAt: null,
+    endedAt: null,
+  };
+}
+
+async function findInterviewId(firestore: Firestore, transaction: Transaction, slot: Slot): Promise<string | null> {
+  if (slot.status !== 'accepted') return null;
+  const interviews = await transaction.get(firestore.collection('interviews').where('slotId', '==', slot.id));
+  return interviews.docs.find((interview) => interview.get('status') !== 'cancelled')?.id ?? null;
+}
+
+/** A repeated call returns the interview that the first call created. */
+export function handleAcceptSlot(
+  context: CallableContext,
+  { slotId }: { slotId: string },
+): Promise<{ interviewId: string }> {
+  const { firestore, now } = context;
+  return firestore.runTransaction(async (transaction) => {
+    const { slot, application } = await readOwnSlot(context, transaction, slotId);
+    const existingInterviewId = await findInterviewId(firestore, transaction, slot);
+    if (existingInterviewId) return { interviewId: existingInterviewId };
+
+    const refusalReason = getSlotRefusalReason(slot, application, now);
+    if (refusalReason) {
+      const values = `status ${slot.status}, startAt ${slot.startAt}, application status ${application.status}`;
+      throw createRefusal('failed-precondition', refusalReason, `slot ${slotId} cannot be accepted: ${values}`);
+    }
+
+    const proposedSlots = await transaction.get(
+      firestore.collection('slots').where('applicationId', '==', application.id).where('status', '==', 'proposed'),
+    );
+    for (const { id, ref } of proposedSlots.docs) {
+      transaction.update(ref, { status: id === slotId ? 'accepted' : 'declined' });
+    }
+    transaction.update(firestore.collection('applications').doc(application.id), {
+      status: 'interview_scheduled',
+      updatedAt: FieldValue.serverTimestamp(),
+    });
+    const interviewReference = firestore.collection('interviews').doc();
+    transaction.create(interviewReference, buildInterviewDocument(slot, application));
+    return { interviewId: interviewReference.id };
+  });
+}

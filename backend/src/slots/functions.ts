@@ -1,0 +1,8 @@
+import { acceptSlotContract, declineSlotContract } from '@rolelight/domain';
+import { defineCallable } from '../shared/callable';
+import { handleAcceptSlot } from './acceptSlot';
+import { handleDeclineSlot } from './declineSlot';
+
+export const acceptSlot = defineCallable(acceptSlotContract, handleAcceptSlot);
+
+export const declineSlot = defineCallable(declineSlotContract, handleDeclineSlot);
