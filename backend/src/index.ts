@@ -5,4 +5,5 @@ export {
   closeExpiredInterviewsOnSchedule as closeExpiredInterviews,
   completeInterview,
 } from './interviews/functions';
+export { indexCompany, indexJob } from './jobs/functions';
 export { acceptSlot, declineSlot } from './slots/functions';
