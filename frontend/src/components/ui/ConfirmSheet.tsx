@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+interface ConfirmSheetProps {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  onClose: () => void;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  error?: string;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  isDestructive = false,
+  isLoading = false,
+  error,
+  children,
+  ...sheetProps
+}: ConfirmSheetProps): ReactElement {
+  const footer = (
+    <>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        isLoading={isLoading}
+        onPress={onConfirm}
+      />
+      <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
+    </>
+  );
+  return (
+    <Sheet {...sheetProps} footer={footer}>
+      <Text color="textMuted">{message}</Text>
+      {children}
+      {error ? <Banner tone="danger" message={error} /> : null}
+    </Sheet>
+  );
+}

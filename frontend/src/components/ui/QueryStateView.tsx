@@ -1,0 +1,51 @@
+import type { FetchStatus } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ErrorState } from './ErrorState';
+import { ScreenContent } from './ScreenContent';
+import { Skeleton } from './Skeleton';
+
+/** The part of a TanStack query result that decides what a screen shows. */
+export interface QueryState<Data> {
+  data: Data | undefined;
+  isError: boolean;
+  fetchStatus?: FetchStatus;
+  refetch: () => unknown;
+}
+
+type LoadedData<Queries extends readonly QueryState<unknown>[]> = {
+  [Index in keyof Queries]: Exclude<Queries[Index]['data'], undefined>;
+};
+
+interface QueryStateViewProps<Queries extends readonly QueryState<unknown>[]> {
+  queries: readonly [...Queries];
+  /** Receives the data of each query, in order. */
+  children: (...data: LoadedData<Queries>) => ReactNode;
+  /** Such as "Couldn't load your applications". */
+  errorTitle?: string;
+  skeleton?: ReactNode;
+}
+
+/** Shows the content whenever every query has data, even stale data after a failed refresh. */
+export function QueryStateView<Queries extends readonly QueryState<unknown>[]>({
+  queries,
+  children,
+  errorTitle,
+  skeleton = <Skeleton />,
+}: QueryStateViewProps<Queries>): ReactNode {
+  const unloadedQueries = queries.filter((query) => query.data === undefined);
+  if (unloadedQueries.length === 0) return children(...(queries.map((query) => query.data) as LoadedData<Queries>));
+
+  function refetchQueries(): void {
+    unloadedQueries.forEach((query) => query.refetch());
+  }
+
+  function renderPlaceholder(): ReactNode {
+    if (unloadedQueries.some((query) => query.fetchStatus === 'paused'))
+      return <ErrorState kind="offline" onRetry={refetchQueries} />;
+    if (unloadedQueries.some((query) => query.isError))
+      return <ErrorState title={errorTitle} onRetry={refetchQueries} />;
+    return skeleton;
+  }
+
+  return <ScreenContent>{renderPlaceholder()}</ScreenContent>;
+}

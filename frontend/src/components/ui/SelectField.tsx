@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { Field, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useInputStyles } from './useInputStyles';
+
+interface SelectFieldProps extends FieldProps {
+  /** The chosen option as the user reads it, or "" when there is none. */
+  valueText: string;
+  placeholder?: string;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+/** Looks like a TextField and opens the caller's picker. */
+export function SelectField({
+  valueText,
+  placeholder = 'Choose',
+  onPress,
+  disabled = false,
+  ...fieldProps
+}: SelectFieldProps): ReactElement {
+  const styles = useInputStyles();
+  const text = valueText || placeholder;
+  return (
+    <Field {...fieldProps}>
+      <Touchable
+        aria-label={`${fieldProps.label}: ${text}`}
+        disabled={disabled}
+        onPress={onPress}
+        style={[styles.frame, Boolean(fieldProps.error) && styles.invalid, disabled && styles.disabled]}
+      >
+        <Stack flex={1}>
+          <Text variant="input" color={valueText && !disabled ? 'text' : 'textMuted'}>
+            {text}
+          </Text>
+        </Stack>
+        <Icon name="chevron-down" color="textMuted" />
+      </Touchable>
+    </Field>
+  );
+}

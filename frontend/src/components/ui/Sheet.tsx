@@ -1,0 +1,31 @@
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { motionDurationsMs } from '../../theme';
+import { SheetPanel, type SheetProps } from './sheet/SheetPanel';
+import { SheetWindow } from './sheet/SheetWindow';
+
+/** A bottom sheet. Its children are mounted only while it is on screen. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { isVisible, onClose } = props;
+  // The exit animation shows the last visible content, since callers clear their state when they close the sheet.
+  const [visibleProps, setVisibleProps] = useState<SheetProps | null>(null);
+  if (isVisible && visibleProps !== props) setVisibleProps(props);
+  const isClosing = !isVisible && visibleProps !== null;
+
+  useLayoutEffect(() => {
+    if (isClosing) Keyboard.dismiss();
+  }, [isClosing]);
+
+  useEffect(() => {
+    if (!isClosing) return undefined;
+    const timeoutId = setTimeout(() => setVisibleProps(null), motionDurationsMs.exit);
+    return () => clearTimeout(timeoutId);
+  }, [isClosing]);
+
+  if (!visibleProps) return null;
+  return (
+    <SheetWindow title={visibleProps.title} onRequestClose={() => onClose()}>
+      <SheetPanel {...visibleProps} isVisible={isVisible} />
+    </SheetWindow>
+  );
+}

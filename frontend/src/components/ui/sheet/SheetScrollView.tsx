@@ -1,0 +1,37 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import { spacing } from '../../../theme';
+
+/** Leaves room for the error or hint under the focused input. */
+const FOCUSED_INPUT_MARGIN = spacing.xxxl;
+
+/** The keyboard shrinks a tall sheet, so each new height scrolls the focused input back into view. */
+export function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  function revealFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (!contentRef.current || !Keyboard.isVisible()) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const offset = Math.min(top, top + height + FOCUSED_INPUT_MARGIN - layout.height);
+      scrollViewRef.current?.scrollTo({ y: Math.max(offset, 0), animated: false });
+    });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      onLayout={revealFocusedInput}
+    >
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

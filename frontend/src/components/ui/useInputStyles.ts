@@ -1,0 +1,39 @@
+import { borderWidths, createThemedStyles, radius, sizes, spacing, typography } from '../../theme';
+
+/** Shared by TextField, SearchField and SelectField. */
+export const useInputStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.md + spacing.xxs,
+    borderRadius: radius.control,
+    borderWidth: borderWidths.regular,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.surface,
+  },
+  focused: {
+    borderColor: colors.progress,
+    outlineColor: colors.progress,
+    outlineStyle: 'solid',
+    outlineWidth: borderWidths.regular,
+  },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
+  disabled: { borderColor: colors.border, backgroundColor: colors.neutralFill },
+  input: {
+    ...typography.input,
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.none,
+    paddingVertical: spacing.sm,
+    color: colors.text,
+    // The frame shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multilineInput: { minHeight: 120, maxHeight: 220, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  trailingButton: { marginRight: -spacing.md },
+}));

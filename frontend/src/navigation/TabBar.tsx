@@ -1,0 +1,43 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { borderWidths, createThemedStyles, spacing } from '../theme';
+import { TabBarItem } from './TabBarItem';
+import type { TabParamList } from './types';
+
+/** Pass it as `tabBar={(props) => <TabBar {...props} />}`. */
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const isSelected = index === state.index;
+
+        function selectTab(): void {
+          const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+        }
+
+        return (
+          <TabBarItem
+            key={route.key}
+            name={route.name as keyof TabParamList}
+            badge={descriptors[route.key]?.options.tabBarBadge}
+            isSelected={isSelected}
+            onPress={selectTab}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tabBar: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderTopWidth: borderWidths.regular,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));
