@@ -2,7 +2,7 @@ import type { Experience, ProfileFields } from '../records';
 import { getYearAndMonth, MONTHS_PER_YEAR, toCalendarDate } from './calendarDates';
 
 export type ExperiencePeriod = Pick<Experience, 'startDate' | 'endDate' | 'current'>;
-export type ExperienceFields = Pick<ProfileFields, 'experience' | 'experienceMonthsOverride'>;
+export type ExperienceTotalSource = Pick<ProfileFields, 'experience' | 'experienceMonthsOverride'>;
 
 function toMonthIndex(calendarDate: string): number {
   const { year, month } = getYearAndMonth(calendarDate);
@@ -23,7 +23,7 @@ export function calculateExperienceMonths(experiences: ExperiencePeriod[], refer
 }
 
 /** Returns the candidate's override, or the total of their roles at `now` (epoch milliseconds). */
-export function getTotalExperienceMonths(profile: ExperienceFields, now: number): number {
+export function getTotalExperienceMonths(profile: ExperienceTotalSource, now: number): number {
   return (
     profile.experienceMonthsOverride ??
     calculateExperienceMonths(Object.values(profile.experience), toCalendarDate(now))

@@ -1,10 +1,10 @@
 import type { MatchCandidate } from '../jobs';
 import type { ProfileFields } from '../records';
-import { getTotalExperienceMonths, type ExperienceFields } from './experienceMonths';
+import { getTotalExperienceMonths, type ExperienceTotalSource } from './experienceMonths';
 
 /** Skills of both kinds count as held. `now` is in epoch milliseconds. */
 export function buildMatchCandidate(
-  profile: ExperienceFields & Pick<ProfileFields, 'skills'>,
+  profile: ExperienceTotalSource & Pick<ProfileFields, 'skills'>,
   now: number,
 ): MatchCandidate {
   return {

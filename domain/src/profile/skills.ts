@@ -9,6 +9,12 @@ export const SKILL_COUNT_LIMITS: Record<SkillKind, number> = {
   secondary: PROFILE_LIMITS.secondarySkillMaxCount,
 };
 
+export const SKILL_LEVEL_LABELS: Record<SkillLevel, string> = {
+  beginner: 'Beginner',
+  intermediate: 'Intermediate',
+  expert: 'Expert',
+};
+
 /** Matches show, and the Skills section is complete, from the first primary skill. */
 export function hasPrimarySkill(profile: Pick<ProfileFields, 'skills'>): boolean {
   return Object.values(profile.skills).some((skill) => skill.kind === 'primary');

@@ -1,0 +1,20 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
+/** Returns the E.164 form of `text`, or null if it is not valid. `countryCode` applies to national numbers only. */
+export function parsePhoneNumber(text: string, countryCode: string): string | null {
+  const upperCaseCode = countryCode.toUpperCase();
+  const defaultCountry = isSupportedCountry(upperCaseCode) ? upperCaseCode : undefined;
+  // People write 00 for + also where the country's own international prefix differs, such as 011 in the US.
+  const phoneNumber = [text, text.trim().replace(/^00/, '+')]
+    .map((spelling) => parsePhoneNumberFromString(spelling, defaultCountry))
+    .find((parsedNumber) => parsedNumber?.isValid());
+  return phoneNumber?.number ?? null;
+}
+
+export function formatPhoneNumber(e164Number: string): string {
+  return parsePhoneNumberFromString(e164Number)?.formatInternational() ?? e164Number;
+}
+
+export function getPhoneCountryCode(internationalNumber: string): string | undefined {
+  return parsePhoneNumberFromString(internationalNumber)?.country;
+}
