@@ -6,4 +6,5 @@ export {
   completeInterview,
 } from './interviews/functions';
 export { indexCompany, indexJob } from './jobs/functions';
+export { deleteLateUploads, signMediaUrl } from './media/functions';
 export { acceptSlot, declineSlot } from './slots/functions';
