@@ -106,6 +106,17 @@ service cloud.firestore {
           && data.preferredWorkModes.hasOnly(['onsite', 'remote', 'hybrid']);
       }
 
+      function isOwnReadyVideo(videoId) {
+        let video = getAfter(/databases/$(database)/documents/introVideos/$(videoId)).data;
+        return video.profileId == uid && video.status == 'ready';
+      }
+
+      function hasValidIntroVideoId(data) {
+        return data.introVideoId == null
+          || (resource != null && data.introVideoId == resource.data.introVideoId)
+          || (data.introVideoId is string && isOwnReadyVideo(data.introVideoId));
+      }
+
       function isValidProfile(data) {
         return hasExactKeys(data, [
             'userId', 'fullName', 'headline', 'phone', 'email', 'city', 'skills', 'experience', 'education',
@@ -116,7 +127,7 @@ service cloud.firestore {
           && hasValidBasics(data)
           && hasValidCareer(data)
           && hasValidPreferences(data)
-          && (data.introVideoId == null || isString(data.introVideoId, 1, 128))
+          && hasValidIntroVideoId(data)
           && isInteger(data.completeness, 0, 100)
           && data.setupStep in [null, 'basics', 'skills', 'experience', 'education', 'preferences', 'introVideo']
           && hasValidCreatedAt(data)
@@ -152,6 +163,13 @@ service cloud.firestore {
           && request.resource.data.kind in ['saved', 'hidden']
           && hasValidJobSnapshot(request.resource.data)
           && request.resource.data.updatedAt == request.time;
+      }
+
+      // A stored file that the app has yet to delete.
+      match /mediaDeletions/{videoId} {
+        allow create, update: if canWriteAs(uid)
+          && hasExactKeys(request.resource.data, ['mediaPublicId'])
+          && isString(request.resource.data.mediaPublicId, 1, 1024);
       }
 
       match /notes/{applicationId} {
@@ -199,15 +217,22 @@ service cloud.firestore {
           && hasValidCreatedAt(data);
       }
 
+      function isShownOnProfile(uid) {
+        let profilePath = /databases/$(database)/documents/profiles/$(uid);
+        return existsAfter(profilePath) && getAfter(profilePath).data.introVideoId == videoId;
+      }
+
       // A replayed delete and the read-back of a refused create both address a missing document.
       allow get: if isSignedIn() && resource == null;
+      allow delete: if isSignedIn() && resource == null && canWriteAs(request.auth.uid);
+
       allow read: if canReadCandidate(resource.data.profileId);
       allow create: if canWriteAs(request.resource.data.profileId) && isValidIntroVideo(request.resource.data);
       allow update: if canWriteAs(resource.data.profileId)
         && request.resource.data.profileId == resource.data.profileId
         && (resource.data.status != 'ready' || request.resource.data.status == 'ready')
         && isValidIntroVideo(request.resource.data);
-      allow delete: if isSignedIn() && canWriteAs(resource == null ? request.auth.uid : resource.data.profileId);
+      allow delete: if canWriteAs(resource.data.profileId) && !isShownOnProfile(resource.data.profileId);
     }
 
     match /applications/{applicationId} {
