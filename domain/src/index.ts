@@ -11,3 +11,4 @@ export * from './profile';
 export * from './records';
 export * from './resume';
 export * from './room';
+export * from './schedule';

@@ -1,1 +1,3 @@
-export {};
+export * from './alerts';
+export * from './notificationTarget';
+export * from './reminders';

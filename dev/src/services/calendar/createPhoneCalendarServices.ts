@@ -1,6 +1,1 @@
-import type { CoreServices } from '@rolelight/frontend/src/services/core/types';
-import type { CalendarServices } from '@rolelight/frontend/src/services/calendar/types';
-
-export function createPhoneCalendarServices(_coreServices: CoreServices): CalendarServices {
-  return {};
-}
+export { createCalendarServices as createPhoneCalendarServices } from '@rolelight/frontend/src/services/calendar/createCalendarServices';

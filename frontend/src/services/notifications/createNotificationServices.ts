@@ -1,6 +1,8 @@
 import type { CoreServices } from '../core/types';
+import { createBackgroundTask } from './createBackgroundTask';
+import { createNotifier } from './createNotifier';
 import type { NotificationServices } from './types';
 
-export function createNotificationServices(_coreServices: CoreServices): NotificationServices {
-  return {};
+export function createNotificationServices({ crashReporter }: CoreServices): NotificationServices {
+  return { notifier: createNotifier(), backgroundTask: createBackgroundTask(crashReporter) };
 }

@@ -1,3 +1,5 @@
+import type { CalendarEvent, CalendarResult } from '../../../src/services/calendar/types';
+
 export function createTestCalendarServices() {
-  return {};
+  return { calendar: { addEvent: jest.fn<Promise<CalendarResult>, [CalendarEvent]>().mockResolvedValue('saved') } };
 }

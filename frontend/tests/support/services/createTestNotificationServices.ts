@@ -1,3 +1,6 @@
+import { FakeBackgroundTask } from '@rolelight/dev/src/services/notifications/FakeBackgroundTask';
+import { FakeNotifier } from '@rolelight/dev/src/services/notifications/FakeNotifier';
+
 export function createTestNotificationServices() {
-  return {};
+  return { notifier: new FakeNotifier(), backgroundTask: new FakeBackgroundTask() };
 }

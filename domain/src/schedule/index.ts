@@ -1,0 +1,5 @@
+export * from './applicationGroups';
+export * from './applicationProgress';
+export * from './interviewSchedule';
+export * from './slotProposals';
+export * from './timeline';
