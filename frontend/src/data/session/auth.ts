@@ -1,5 +1,11 @@
 import { FirebaseError } from 'firebase/app';
-import { createUserWithEmailAndPassword, sendPasswordResetEmail, signInWithEmailAndPassword } from 'firebase/auth';
+import {
+  createUserWithEmailAndPassword,
+  onAuthStateChanged,
+  sendPasswordResetEmail,
+  signInWithEmailAndPassword,
+} from 'firebase/auth';
+import { useEffect, useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 
 export type AuthFailure =
@@ -60,4 +66,12 @@ export function useAuthActions(): AuthActions {
       }
     },
   };
+}
+
+/** Null until Auth has restored the session. */
+export function useSignInEmail(): string | null {
+  const { auth } = useServices().firebase;
+  const [email, setEmail] = useState(auth.currentUser?.email ?? null);
+  useEffect(() => onAuthStateChanged(auth, (user) => setEmail(user?.email ?? null)), [auth]);
+  return email;
 }

@@ -1,0 +1,53 @@
+import { accountDeletionSchema, deleteAccountContract, MINUTE_MS } from '@rolelight/domain';
+import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { EmailAuthProvider, reauthenticateWithCredential, type Auth } from 'firebase/auth';
+import { useEffect } from 'react';
+import { useServices } from '../contexts/ServicesContext';
+import { useSession } from '../contexts/SessionContext';
+import { callFunction } from '../services/core/callFunction';
+import { defineDocumentResource } from './core/resource';
+import { useResource } from './core/useResource';
+
+const MUTATION_KEY = [deleteAccountContract.name];
+const DELETION_TIMEOUT_MS = 2 * MINUTE_MS;
+
+const deletionMarkerResource = defineDocumentResource({
+  key: 'accountDeletion',
+  schema: accountDeletionSchema,
+  getPath: (uid) => `accountDeletions/${uid}`,
+});
+
+export function useAccountDeletionState(): 'none' | 'running' | 'interrupted' {
+  const { signOut } = useSession();
+  const marker = useResource(deletionMarkerResource).data;
+  const isRunningHere = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
+  const isFinished = Boolean(marker?.expiresAt);
+
+  // A deletion that another device finished also removes this device's copy.
+  useEffect(() => {
+    if (isFinished && !isRunningHere) void signOut();
+  }, [isFinished, isRunningHere, signOut]);
+
+  if (!marker) return 'none';
+  return isRunningHere || isFinished ? 'running' : 'interrupted';
+}
+
+async function confirmPassword({ currentUser }: Auth, password: string): Promise<void> {
+  if (!currentUser?.email) throw new Error('reauthentication requires a signed-in user with an e-mail address');
+  await reauthenticateWithCredential(currentUser, EmailAuthProvider.credential(currentUser.email, password));
+}
+
+/** The mutation's variable is the password. `onDeleted` also runs when the calling screen has unmounted. */
+export function useDeleteAccount(onDeleted: () => void): UseMutationResult<void, Error, string> {
+  const { auth, functions } = useServices().firebase;
+  const { signOut } = useSession();
+  return useMutation({
+    mutationKey: MUTATION_KEY,
+    async mutationFn(password) {
+      await confirmPassword(auth, password);
+      await callFunction(functions, deleteAccountContract, null, DELETION_TIMEOUT_MS);
+      await signOut();
+    },
+    onSuccess: onDeleted,
+  });
+}

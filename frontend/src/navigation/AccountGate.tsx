@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useAccountDeletionState } from '../data/accountDeletion';
+import { useProfile } from '../data/profile';
+import { useQueryLifecycle } from '../data/session/useQueryLifecycle';
+import { LaunchScreen } from '../screens/launch/LaunchScreen';
+import { ProfileUnavailableScreen } from '../screens/launch/ProfileUnavailableScreen';
+import { FinishDeletionScreen } from '../screens/settings/FinishDeletionScreen';
+import { AccountNavigator } from './AccountNavigator';
+
+/** Chooses the signed-in flow. The wizard opens only on a known profile state, never on a failed read. */
+export function AccountGate(): ReactElement {
+  useQueryLifecycle();
+  const deletionState = useAccountDeletionState();
+  const { data: profile, isError, refetch } = useProfile();
+
+  if (deletionState === 'running') return <LaunchScreen message="Deleting your account…" />;
+  if (deletionState === 'interrupted') return <FinishDeletionScreen />;
+  if (profile !== undefined) return <AccountNavigator isSetupFinished={profile?.setupStep === null} />;
+  return isError ? <ProfileUnavailableScreen onRetry={refetch} /> : <LaunchScreen message="Loading your profile…" />;
+}

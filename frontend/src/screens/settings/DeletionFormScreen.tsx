@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement, ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { FormTextField } from '../../components/ui/FormTextField';
+import { playErrorHaptic } from '../../components/ui/haptics';
+import { Screen } from '../../components/ui/Screen';
+import type { ScreenHeaderProps } from '../../components/ui/screen/ScreenHeader';
+import { useToast } from '../../components/ui/ToastProvider';
+import { useDeleteAccount } from '../../data/accountDeletion';
+import { useIsOffline } from '../../data/core/useConnection';
+import { getAuthFailure } from '../../data/session/auth';
+
+const deletionFormSchema = z.object({
+  confirmation: z.string().refine((text) => text.trim() === 'DELETE', 'Type DELETE in capital letters'),
+  password: z.string().min(1, 'Enter your password'),
+});
+
+interface DeletionFormScreenProps extends Pick<ScreenHeaderProps, 'title' | 'onBack' | 'headerRight'> {
+  submitLabel: string;
+  /** The explanation above the fields. */
+  children: ReactNode;
+}
+
+export function DeletionFormScreen({ submitLabel, children, ...headerProps }: DeletionFormScreenProps): ReactElement {
+  const { showToast } = useToast();
+  const isOffline = useIsOffline();
+  const deletion = useDeleteAccount(() => showToast({ message: 'Your account was deleted' }));
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+    resolver: zodResolver(deletionFormSchema),
+    defaultValues: { confirmation: '', password: '' },
+    mode: 'onTouched',
+  });
+
+  function showFailure(error: Error): void {
+    playErrorHaptic();
+    const failure = getAuthFailure(error);
+    if (failure === 'invalid-credentials') {
+      setError('password', { message: "That password isn't right" });
+    } else if (failure === 'too-many-attempts') {
+      setError('root', { message: 'Too many attempts. Wait a few minutes and try again.' });
+    } else {
+      setError('root', { message: "Can't connect, try again" });
+    }
+  }
+
+  const submitForm = handleSubmit(({ password }) => deletion.mutate(password, { onError: showFailure }));
+  const failureMessage = formState.errors.root?.message;
+  const footer = (
+    <>
+      {isOffline && <Banner tone="warning" message="Deleting your account needs a connection." />}
+      {failureMessage && !isOffline ? <Banner tone="danger" message={failureMessage} /> : null}
+      <Button
+        label={submitLabel}
+        variant="danger"
+        disabled={isOffline}
+        isLoading={deletion.isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Screen {...headerProps} footer={footer}>
+      {children}
+      <FormTextField
+        control={control}
+        name="confirmation"
+        label="Type DELETE to confirm"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label="Your password"
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="current-password"
+        returnKeyType="done"
+      />
+    </Screen>
+  );
+}
