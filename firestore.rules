@@ -308,5 +308,48 @@ service cloud.firestore {
     match /criterionScores/{scoreId} {
       allow read: if isOwnPublishedFeedback(getData('feedback', resource.data.feedbackId));
     }
+
+    match /rooms/{roomName}/participants/{uid} {
+      function getParticipantPath(participantUid) {
+        return /databases/$(database)/documents/rooms/$(roomName)/participants/$(participantUid);
+      }
+
+      // createRoomAccess writes the caller's record inside the join window; expiresAt is the window's end.
+      function isAdmitted() {
+        return isSignedIn()
+          && exists(getParticipantPath(request.auth.uid))
+          && request.time <= get(getParticipantPath(request.auth.uid)).data.expiresAt;
+      }
+
+      // Clients repeat their sessionId in each update, so a late write from an earlier join is refused.
+      function isValidPresence(data) {
+        return data.diff(resource.data).affectedKeys()
+            .hasOnly(['isPresent', 'hasConnected', 'isMicOn', 'isCameraOn', 'isAudioOnly'])
+          && data.isPresent in [false, resource.data.isPresent]
+          && data.hasConnected in [true, resource.data.hasConnected]
+          && data.isMicOn is bool
+          && data.isCameraOn is bool
+          && data.isAudioOnly is bool;
+      }
+
+      allow read: if isAdmitted();
+      allow update: if canWriteAs(uid) && isAdmitted() && isValidPresence(request.resource.data);
+
+      // A signal holds the sender's network addresses, so only its recipient reads it.
+      match /signals/{recipientUid} {
+        function isValidSignal(data) {
+          return hasExactKeys(data, ['senderSessionId', 'recipientSessionId', 'revision', 'type', 'sdp', 'iceCandidates'])
+            && data.senderSessionId == get(getParticipantPath(uid)).data.sessionId
+            && data.recipientSessionId == get(getParticipantPath(recipientUid)).data.sessionId
+            && data.revision is int && data.revision > 0
+            && data.type in ['offer', 'answer']
+            && isString(data.sdp, 1, 50000)
+            && data.iceCandidates is list && data.iceCandidates.size() <= 100;
+        }
+
+        allow get: if isOwner(recipientUid) && isAdmitted();
+        allow create, update: if canWriteAs(uid) && isAdmitted() && isValidSignal(request.resource.data);
+      }
+    }
   }
 }

@@ -7,4 +7,5 @@ export {
 } from './interviews/functions';
 export { indexCompany, indexJob } from './jobs/functions';
 export { deleteLateUploads, signMediaUrl } from './media/functions';
+export { createRoomAccess } from './rooms/functions';
 export { acceptSlot, declineSlot } from './slots/functions';

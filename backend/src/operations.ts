@@ -4,3 +4,4 @@ export { endInterview } from './interviews/endInterview';
 export { rebuildJobIndex } from './jobs/rebuildJobIndex';
 export { syncIndexEntries } from './jobs/syncIndexEntries';
 export { handleAcceptSlot } from './slots/acceptSlot';
+export { admitParticipant } from './rooms/admitParticipant';

@@ -21,7 +21,7 @@ interface TransportChange {
 }
 
 export type ConnectionEvent =
-  | { type: 'join' | 'leave' | 'resume' | 'deadline-reached' }
+  | { type: 'join' | 'leave' | 'resume' | 'tick' }
   | { type: 'access-ended'; reason: Exclude<DisconnectReason, 'timeout'> }
   | TransportChange;
 
@@ -51,8 +51,8 @@ export function reduceConnectionState(state: ConnectionState, event: ConnectionE
     case 'resume':
       // A backgrounded app cannot retry, so the time in the background does not count.
       return 'deadline' in state ? startAttempt(state.status, now) : state;
-    case 'deadline-reached':
-      return 'deadline' in state ? { status: 'disconnected', reason: 'timeout' } : state;
+    case 'tick':
+      return 'deadline' in state && now >= state.deadline ? { status: 'disconnected', reason: 'timeout' } : state;
     case 'access-ended':
       return isInCall(state) ? { status: 'disconnected', reason: event.reason } : state;
     case 'transport-changed':

@@ -69,3 +69,11 @@ type Admission = Pick<RoomParticipant, 'id' | 'admittedAt'>;
 export function isOfferer(local: Admission, remote: Admission): boolean {
   return local.admittedAt === remote.admittedAt ? local.id > remote.id : local.admittedAt > remote.admittedAt;
 }
+
+/** A side has joined once one of its participants recorded a connected peer; admission alone does not count. */
+export function haveBothRolesConnected(
+  participants: readonly Pick<RoomParticipant, 'role' | 'hasConnected'>[],
+): boolean {
+  const connectedRoles = participants.filter(({ hasConnected }) => hasConnected).map(({ role }) => role);
+  return connectedRoles.includes('candidate') && connectedRoles.includes('interviewer');
+}

@@ -1,0 +1,21 @@
+import type { CallVideoViewProps } from '@rolelight/frontend/src/services/room/types';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Ellipse } from 'react-native-svg';
+import { isLocalFakeStream } from './FakeStream';
+
+// These stand in for camera pixels, so they do not follow the theme.
+const LOCAL_COLORS = { backdrop: '#37235C', figure: '#7E22CE' };
+const REMOTE_COLORS = { backdrop: '#2B2644', figure: '#473D69' };
+
+export function SilhouetteVideoView({ stream }: CallVideoViewProps): ReactElement {
+  const { backdrop, figure } = isLocalFakeStream(stream) ? LOCAL_COLORS : REMOTE_COLORS;
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}>
+      <Svg width="100%" height="100%" viewBox="0 0 100 130" preserveAspectRatio="xMidYMax meet">
+        <Circle cx={50} cy={47} r={22} fill={figure} />
+        <Ellipse cx={50} cy={130} rx={54} ry={55} fill={figure} />
+      </Svg>
+    </View>
+  );
+}
