@@ -1,4 +1,4 @@
-import { createRefusal } from '../shared/refusal';
+import { createSettingError, getRequiredSetting, type Environment } from '../shared/settings';
 
 export const TURN_SECRET_NAME = 'TURN_SECRET';
 const ICE_URL_PATTERN = /^(stun|turn)s?:\S+$/;
@@ -7,18 +7,6 @@ export interface TurnSettings {
   urls: string[];
   secret: string;
   isRelayOnly: boolean;
-}
-
-type Environment = Record<string, string | undefined>;
-
-function createSettingError(name: string, problem: string): Error {
-  return createRefusal('failed-precondition', 'not-configured', `setting ${name} ${problem}`);
-}
-
-function getRequiredSetting(environment: Environment, name: string): string {
-  const value = environment[name]?.trim();
-  if (!value) throw createSettingError(name, 'is missing');
-  return value;
 }
 
 export function parseTurnSettings(environment: Environment): TurnSettings {
