@@ -5,9 +5,14 @@ import { z } from 'zod';
 import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import { callFunction } from '../services/core/callFunction';
+import type { AccountStorage } from './core/accountStorage';
 
 const CLOCK_OFFSET_KEY = 'clockOffset';
 const CLOCK_OFFSET_MAX_AGE_MS = 10 * MINUTE_MS;
+
+export function readClockOffset(storage: AccountStorage): number {
+  return storage.read(CLOCK_OFFSET_KEY, z.number()) ?? 0;
+}
 
 /** Returns a function that gives the server's time in epoch milliseconds, however the device clock is set. */
 export function useServerClock(): () => number {
@@ -22,7 +27,7 @@ export function useServerClock(): () => number {
       await storage.write(CLOCK_OFFSET_KEY, measuredOffsetMs);
       return measuredOffsetMs;
     },
-    initialData: () => storage.read(CLOCK_OFFSET_KEY, z.number()) ?? 0,
+    initialData: () => readClockOffset(storage),
     initialDataUpdatedAt: 0,
     staleTime: CLOCK_OFFSET_MAX_AGE_MS,
   });

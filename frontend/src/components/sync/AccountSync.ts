@@ -3,6 +3,7 @@ import { useIsOffline } from '../../data/core/useConnection';
 import { useDrafts } from '../../data/drafts';
 import { useFeedback } from '../../data/feedback';
 import { useInterviews, useSlots } from '../../data/interviews';
+import { useNotes } from '../../data/notes';
 import { useSalary } from '../../data/salary';
 import { useServerClock } from '../../data/serverClock';
 import { useAnnouncement } from '../ui/useAnnouncement';
@@ -15,6 +16,7 @@ export function AccountSync(): null {
   useFeedback();
   useSalary();
   useDrafts();
+  useNotes();
   useServerClock();
   useAnnouncement(useIsOffline() ? 'Offline' : undefined);
   return null;

@@ -2,6 +2,7 @@ import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 import type { Services } from '../../services/types';
+import { clearNotifications } from '../notifications/syncNotifications';
 import { QUEUE_STORAGE_KEY } from '../queue/editQueue';
 import { closeAccount, openAccount } from './account';
 import type { Account } from './account';
@@ -42,6 +43,7 @@ export function createSession(services: Services): Session {
     const removals = [
       storage.removeItem(LAST_UID_KEY),
       account.storage.remove(account.storage.listKeys().filter((key) => !retainedKeys.includes(key))),
+      clearNotifications(services, account.uid),
     ];
     await Promise.all(removals.map((removal) => removal.catch(crashReporter.reportError)));
   }
