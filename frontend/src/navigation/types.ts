@@ -14,7 +14,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   SignIn: undefined;
   CreateAccount: undefined;
-  ForgotPassword: { email: string };
+  ForgotPassword: { email: string } | undefined;
   Setup: undefined;
   ProfileImport: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
