@@ -1,0 +1,44 @@
+import { normalizeName } from '../common';
+import type { CatalogueJob } from './catalogue';
+import { calculateMatchScore, calculateScoreWithSkill } from './matchScore';
+import type { KeyedRequirements, MatchCandidate } from './matchScore';
+import { getNameKeys } from './nameKeys';
+
+export interface SkillPartition {
+  heldNames: string[];
+  missingNames: string[];
+}
+
+/** Splits one skill list of a job, keeping the job's order and its first spelling of each skill. */
+export function partitionSkills(jobSkillNames: readonly string[], candidate: MatchCandidate): SkillPartition {
+  const heldKeys = getNameKeys(candidate.skillNames);
+  const jobKeys = jobSkillNames.map(normalizeName);
+  const uniqueNames = jobSkillNames
+    .map((name) => name.trim())
+    .filter((name, index) => name !== '' && jobKeys.indexOf(normalizeName(name)) === index);
+  const isHeld = (name: string): boolean => heldKeys.includes(normalizeName(name));
+  return { heldNames: uniqueNames.filter(isHeld), missingNames: uniqueNames.filter((name) => !isHeld(name)) };
+}
+
+/** A skill in both lists of `job` is returned once. */
+export function listMissingSkillKeys(job: KeyedRequirements, heldKeys: ReadonlySet<string>): string[] {
+  return job.primarySkillKeys
+    .concat(job.secondarySkillKeys)
+    .filter((key, index, keys) => !heldKeys.has(key) && keys.indexOf(key) === index);
+}
+
+export interface SkillGain {
+  skillName: string;
+  totalScore: number;
+}
+
+/** Returns the score with each missing skill of `job`, the highest first. */
+export function listSkillGains(job: CatalogueJob, candidate: MatchCandidate): SkillGain[] {
+  const score = calculateMatchScore(candidate, job);
+  return partitionSkills([...job.primarySkills, ...job.secondarySkills], candidate)
+    .missingNames.map((skillName) => ({
+      skillName,
+      totalScore: calculateScoreWithSkill(job, score, normalizeName(skillName)),
+    }))
+    .sort((first, second) => second.totalScore - first.totalScore);
+}

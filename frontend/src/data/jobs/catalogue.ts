@@ -1,0 +1,64 @@
+import { MINUTE_MS } from '@rolelight/domain';
+import type { Catalogue } from '@rolelight/domain';
+import { useQuery } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useAccount } from '../../contexts/AccountContext';
+import { useServices } from '../../contexts/ServicesContext';
+import type { CoreServices } from '../../services/core/types';
+import { OfflineError } from '../core/connection';
+import type { Account } from '../session/account';
+import { createJobIndexServer } from './jobIndexServer';
+import { readStoredJobIndex, storeJobIndex } from './jobIndexStorage';
+import { getCatalogue, syncJobIndex } from './jobIndexSync';
+import type { JobIndex } from './jobIndexSync';
+
+const QUERY_KEY = ['jobIndex'];
+const STALE_TIME_MS = MINUTE_MS;
+const MAX_RETRY_COUNT = 2;
+
+/** Publishes the stored index before it uses the network, so that the first card never waits for a download. */
+async function loadJobIndex(services: CoreServices, { cache, connection }: Account): Promise<JobIndex> {
+  let localIndex = cache.queryClient.getQueryData<JobIndex>(QUERY_KEY);
+  if (!localIndex) {
+    localIndex = await readStoredJobIndex(services);
+    if (localIndex.length > 0) cache.queryClient.setQueryData(QUERY_KEY, localIndex, { updatedAt: 0 });
+  }
+  if (connection.store.getState().isOffline) throw new OfflineError('loading the job index');
+
+  const server = createJobIndexServer(services.firebase.firestore, services.crashReporter);
+  const index = await syncJobIndex(server, localIndex);
+  void storeJobIndex(services, index, localIndex);
+  return index;
+}
+
+/**
+ * Every open job. It refreshes at launch, on return to the app, on reconnection and on pull-to-refresh.
+ * A listener would instead download a whole shard to every phone for each job change.
+ */
+export function useCatalogue(): UseQueryResult<Catalogue> {
+  const services = useServices();
+  const account = useAccount();
+  const query = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => loadJobIndex(services, account),
+    select: getCatalogue,
+    staleTime: STALE_TIME_MS,
+    gcTime: Infinity,
+    // `syncJobIndex` keeps the identity of what did not change, so a deep comparison would only cost time.
+    structuralSharing: false,
+    // Restarting the connection rejects the reads that are in flight.
+    retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && !(error instanceof OfflineError),
+  });
+
+  // A stalled network recovers without the NetInfo event on which TanStack Query refetches.
+  const { refetch } = query;
+  useEffect(
+    () =>
+      account.connection.store.subscribe((state, previousState) => {
+        if (previousState.isOffline && !state.isOffline) void refetch({ cancelRefetch: false });
+      }),
+    [account, refetch],
+  );
+  return query;
+}
