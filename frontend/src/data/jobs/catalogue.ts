@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@rolelight/domain';
 import type { Catalogue } from '@rolelight/domain';
 import { useQuery } from '@tanstack/react-query';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
 import type { CoreServices } from '../../services/core/types';
@@ -49,6 +49,9 @@ export function useCatalogue(): UseQueryResult<Catalogue> {
     structuralSharing: false,
     // Restarting the connection rejects the reads that are in flight.
     retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && !(error instanceof OfflineError),
+    // List rows call this hook, and a row must not cause a request.
+    refetchOnMount: false,
+    retryOnMount: false,
   });
 
   // A stalled network recovers without the NetInfo event on which TanStack Query refetches.
@@ -61,4 +64,11 @@ export function useCatalogue(): UseQueryResult<Catalogue> {
     [account, refetch],
   );
   return query;
+}
+
+export function useRefreshStaleCatalogue(): () => void {
+  const { queryClient } = useAccount().cache;
+  return useCallback(() => {
+    void queryClient.refetchQueries({ queryKey: QUERY_KEY, stale: true }, { cancelRefetch: false });
+  }, [queryClient]);
 }

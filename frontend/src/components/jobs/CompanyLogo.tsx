@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { useCatalogue } from '../../data/jobs/catalogue';
+import { brandColors, radius } from '../../theme';
+import { Monogram } from '../ui/Monogram';
+
+interface CompanyLogoProps {
+  companyId: string;
+  name: string;
+}
+
+/** The monogram stays visible until the logo has loaded, which offline may be never. */
+export function CompanyLogo({ companyId, name }: CompanyLogoProps): ReactElement {
+  const logoUrl = useCatalogue().data?.companiesById.get(companyId)?.logoUrl;
+  const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
+  return (
+    <View>
+      <Monogram name={name} />
+      {logoUrl ? (
+        <Image
+          aria-hidden
+          key={logoUrl}
+          source={{ uri: logoUrl }}
+          resizeMode="contain"
+          onLoad={() => setLoadedUrl(logoUrl)}
+          style={[StyleSheet.absoluteFill, styles.logo, loadedUrl === logoUrl && styles.loadedLogo]}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  logo: { borderRadius: radius.monogram },
+  loadedLogo: { backgroundColor: brandColors.white },
+});

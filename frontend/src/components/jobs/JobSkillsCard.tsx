@@ -1,0 +1,114 @@
+import { partitionSkills } from '@rolelight/domain';
+import type { Job, SkillPartition } from '@rolelight/domain';
+import { Fragment } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useMatchCandidate } from '../../data/jobs/matches';
+import { sizes, spacing } from '../../theme';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { Row } from '../ui/Row';
+import { SectionLabel } from '../ui/SectionLabel';
+import { Stack } from '../ui/Stack';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface JobSkillsCardProps {
+  job: Pick<Job, 'primarySkills' | 'secondarySkills'>;
+  /** Makes each missing skill a button. */
+  onAddSkill?: (skillName: string) => void;
+}
+
+/** The job's skills, marked "You have" or "Missing". Renders nothing for a job without skills. */
+export function JobSkillsCard({ job, onAddSkill }: JobSkillsCardProps): ReactElement | null {
+  const candidate = useMatchCandidate();
+  const sections = [
+    { title: 'Primary skills', ...partitionSkills(job.primarySkills, candidate) },
+    { title: 'Secondary skills', ...partitionSkills(job.secondarySkills, candidate) },
+  ].filter(({ heldNames, missingNames }) => heldNames.length + missingNames.length > 0);
+  if (sections.length === 0) return null;
+
+  return (
+    <Card>
+      {sections.map((section, index) => (
+        <Fragment key={section.title}>
+          {index > 0 && <Divider />}
+          <SkillSection {...section} onAddSkill={onAddSkill} />
+        </Fragment>
+      ))}
+      {onAddSkill && sections.some(({ missingNames }) => missingNames.length > 0) && (
+        <Text variant="caption" color="textMuted">
+          Already have a missing skill? Tap it to add it.
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+type SkillSectionProps = SkillPartition & Pick<JobSkillsCardProps, 'onAddSkill'> & { title: string };
+
+function SkillSection({ title, heldNames, missingNames, onAddSkill }: SkillSectionProps): ReactElement {
+  return (
+    <Stack gap="xs">
+      <SectionLabel>{title}</SectionLabel>
+      {heldNames.length > 0 && (
+        <SkillRow label="You have" lineHeight={sizes.chip}>
+          {heldNames.map((name) => (
+            <Row key={name} style={styles.tag}>
+              <Tag label={name} icon="checkmark" aria-label={`You have ${name}`} />
+            </Row>
+          ))}
+        </SkillRow>
+      )}
+      {missingNames.length > 0 && (
+        <SkillRow label="Missing" lineHeight={onAddSkill ? sizes.touchTarget : sizes.chip}>
+          {missingNames.map((name) => (
+            <MissingSkill key={name} name={name} onAddSkill={onAddSkill} />
+          ))}
+        </SkillRow>
+      )}
+    </Stack>
+  );
+}
+
+function MissingSkill({ name, onAddSkill }: Pick<JobSkillsCardProps, 'onAddSkill'> & { name: string }): ReactElement {
+  return onAddSkill ? (
+    <Touchable aria-label={`Add missing skill ${name}`} onPress={() => onAddSkill(name)} style={styles.tagButton}>
+      <Tag label={name} tone="warning" icon="add" />
+    </Touchable>
+  ) : (
+    <Row style={styles.tag}>
+      <Tag label={name} tone="warning" aria-label={`Missing ${name}`} />
+    </Row>
+  );
+}
+
+interface SkillRowProps {
+  label: string;
+  /** The height of one line of tags. The label is centred on the first line. */
+  lineHeight: number;
+  children: ReactNode;
+}
+
+function SkillRow({ label, lineHeight, children }: SkillRowProps): ReactElement {
+  return (
+    <Row align="flex-start">
+      <Stack justify="center" style={[styles.rowLabel, { minHeight: lineHeight }]}>
+        <Text variant="caption" color="textMuted">
+          {label}
+        </Text>
+      </Stack>
+      <Row wrap flex={1} style={styles.tags}>
+        {children}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  rowLabel: { minWidth: 2 * spacing.xxxl },
+  tags: { rowGap: spacing.none },
+  tag: { maxWidth: '100%', minHeight: sizes.chip, paddingVertical: spacing.xxs },
+  tagButton: { justifyContent: 'center', maxWidth: '100%', paddingVertical: spacing.xxs },
+});

@@ -1,0 +1,69 @@
+import { buildCatalogueJob, getJobsById, jobSchema } from '@rolelight/domain';
+import type { Catalogue, CatalogueJob, Job } from '@rolelight/domain';
+import { useEffect, useMemo } from 'react';
+import { z } from 'zod';
+import { useAccount } from '../../contexts/AccountContext';
+import type { AccountStorage } from '../core/accountStorage';
+import { defineDocumentResource } from '../core/resource';
+import { getResourceStorageKey } from '../core/resourceCache';
+import { useResource } from '../core/useResource';
+import { useCatalogue } from './catalogue';
+
+const RECENT_JOB_IDS_KEY = 'recentJobIds';
+const MAX_STORED_JOB_COUNT = 50;
+
+export interface JobDetails extends CatalogueJob, Pick<Job, 'status'> {
+  /** Null while only the job's index entry is available. */
+  description: string | null;
+}
+
+export interface JobQuery {
+  /** Null when the company has deleted the job. */
+  data: JobDetails | null | undefined;
+  isError: boolean;
+  refetch: () => unknown;
+}
+
+function getResourceKey(jobId: string): string {
+  return `job/${jobId}`;
+}
+
+/** Removes the stored copies of the least recently opened jobs beyond `MAX_STORED_JOB_COUNT`. */
+async function recordOpenedJob(storage: AccountStorage, jobId: string): Promise<void> {
+  const jobIds = [...new Set([jobId, ...(storage.read(RECENT_JOB_IDS_KEY, z.array(z.string())) ?? [])])];
+  const evictedJobIds = jobIds.splice(MAX_STORED_JOB_COUNT);
+  await storage.write(RECENT_JOB_IDS_KEY, jobIds);
+  await storage.remove(evictedJobIds.map((evictedJobId) => getResourceStorageKey(getResourceKey(evictedJobId))));
+}
+
+function buildJobDetails(jobId: string, job: Job | null | undefined, catalogue?: Catalogue): JobQuery['data'] {
+  if (job === null) return null;
+  if (job) return { ...job, ...buildCatalogueJob(job, catalogue?.companiesById.get(job.companyId)) };
+  const catalogueJob = catalogue && getJobsById(catalogue).get(jobId);
+  return catalogueJob && { ...catalogueJob, status: 'open', description: null };
+}
+
+/** One job, open or closed, followed live. Its index entry stands in until the document has loaded. */
+export function useJob(jobId: string): JobQuery {
+  const { storage } = useAccount();
+  const { data: catalogue, isPending: isCataloguePending, refetch: refetchCatalogue } = useCatalogue();
+  const resource = useMemo(
+    () => defineDocumentResource({ key: getResourceKey(jobId), schema: jobSchema, getPath: () => `jobs/${jobId}` }),
+    [jobId],
+  );
+  const { data: job, isError, refetch } = useResource(resource);
+
+  useEffect(() => {
+    void recordOpenedJob(storage, jobId);
+  }, [storage, jobId]);
+
+  const hasEnded = job === null || job?.status === 'closed';
+  const isCatalogueOutdated = hasEnded && catalogue !== undefined && getJobsById(catalogue).has(jobId);
+  useEffect(() => {
+    if (isCatalogueOutdated) void refetchCatalogue();
+  }, [isCatalogueOutdated, refetchCatalogue]);
+
+  const data = useMemo(() => buildJobDetails(jobId, job, catalogue), [jobId, job, catalogue]);
+  // The company's name comes from the catalogue.
+  return { data: isCataloguePending ? undefined : data, isError: isError && !isCataloguePending, refetch };
+}
