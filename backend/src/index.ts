@@ -1,3 +1,4 @@
+export { deleteAccount } from './accounts/functions';
 export { reconcileApplication, scoreApplication } from './applications/functions';
 export { getServerTime } from './clock/functions';
 export {

@@ -1,0 +1,90 @@
+import { DELETION_MARKER_TTL_MS, splitIntoChunks } from '@rolelight/domain';
+import type { Auth } from 'firebase-admin/auth';
+import { Timestamp, type Firestore, type Query } from 'firebase-admin/firestore';
+import { deleteAccountMedia } from '../media/deleteAccountMedia';
+import { processConcurrently } from '../shared/processConcurrently';
+import { anonymizeInterviews } from './anonymizeInterviews';
+
+const IN_FILTER_MAX_VALUES = 30;
+const DELETE_BATCH_SIZE = 400;
+
+export interface DeletionContext {
+  firestore: Firestore;
+  auth: Auth;
+  uid: string;
+  now: number;
+}
+
+async function deleteQueryResults(query: Query): Promise<void> {
+  const { docs } = await query.select().get();
+  for (const chunk of splitIntoChunks(docs, DELETE_BATCH_SIZE)) {
+    const batch = query.firestore.batch();
+    for (const { ref } of chunk) batch.delete(ref);
+    await batch.commit();
+  }
+}
+
+/** A call repeated after a lost response finds the Auth user already deleted. */
+function ignoreMissingUser(error: unknown): undefined {
+  if (error instanceof Error && 'code' in error && error.code === 'auth/user-not-found') return undefined;
+  throw error;
+}
+
+async function writeDeletionMarker({ firestore, uid }: DeletionContext): Promise<void> {
+  await firestore.collection('accountDeletions').doc(uid).set({ expiresAt: null });
+}
+
+// Slots go first, because a retry finds them only through their applications.
+async function deleteApplications({ firestore, uid }: DeletionContext): Promise<void> {
+  const applicationQuery = firestore.collection('applications').where('profileId', '==', uid);
+  const applicationIds = (await applicationQuery.select().get()).docs.map(({ id }) => id);
+  await processConcurrently(splitIntoChunks(applicationIds, IN_FILTER_MAX_VALUES), (chunk) =>
+    deleteQueryResults(firestore.collection('slots').where('applicationId', 'in', chunk)),
+  );
+  await deleteQueryResults(applicationQuery);
+}
+
+async function anonymizeRetainedRecords({ firestore, auth, uid, now }: DeletionContext): Promise<void> {
+  const profile = await firestore.collection('profiles').doc(uid).get();
+  const user = await auth.getUser(uid).catch(ignoreMissingUser);
+  // Not parsed with profileSchema: one malformed skill must not prevent the redaction.
+  const personalData = {
+    fullName: profile.get('fullName') ?? '',
+    phone: profile.get('phone') ?? '',
+    emails: [profile.get('email') ?? '', user?.email ?? ''],
+  };
+  await anonymizeInterviews(firestore, uid, personalData, now);
+}
+
+async function deleteProfile({ firestore, uid }: DeletionContext): Promise<void> {
+  await firestore.collection('salaries').doc(uid).delete();
+  await firestore.recursiveDelete(firestore.collection('profiles').doc(uid));
+}
+
+async function deleteIntroVideos({ firestore, uid }: DeletionContext): Promise<void> {
+  await deleteAccountMedia(uid);
+  await deleteQueryResults(firestore.collection('introVideos').where('profileId', '==', uid));
+}
+
+async function scheduleMarkerExpiry({ firestore, uid, now }: DeletionContext): Promise<void> {
+  const expiresAt = Timestamp.fromMillis(now + DELETION_MARKER_TTL_MS);
+  await firestore.collection('accountDeletions').doc(uid).set({ expiresAt });
+}
+
+async function deleteAuthUser({ auth, uid }: DeletionContext): Promise<void> {
+  await auth.deleteUser(uid).catch(ignoreMissingUser);
+}
+
+/**
+ * Each step is idempotent. Without applications no interview can be created during the anonymization,
+ * which needs the profile. The Auth user goes last, so that a failed deletion can be signed in to and repeated.
+ */
+export const DELETION_STEPS: readonly ((context: DeletionContext) => Promise<void>)[] = [
+  writeDeletionMarker,
+  deleteApplications,
+  anonymizeRetainedRecords,
+  deleteProfile,
+  deleteIntroVideos,
+  scheduleMarkerExpiry,
+  deleteAuthUser,
+];
