@@ -30,6 +30,20 @@ export function attachDraft(uid: string, edit: NewEdit, draft: FormDraft | undef
   return draft ? { ...edit, draft, writes: [...edit.writes, buildDraftDeletion(uid, draft.key)] } : edit;
 }
 
+export async function deleteDraft({ uid, queue }: Account, key: string): Promise<void> {
+  await Promise.all([
+    queue.discardDraft(key),
+    queue.enqueue({ writes: [buildDraftDeletion(uid, key)], refusalNotice: null }),
+  ]);
+}
+
+/** Returns the keys of the saved drafts and of those that a refused edit holds. */
+export function useDraftKeys(): string[] {
+  const { data: savedDrafts = [] } = useDrafts();
+  const refusedEdits = useEditQueueState((state) => state.refusedEdits);
+  return [...refusedEdits.flatMap((edit) => edit.draft?.key ?? []), ...savedDrafts.map(({ id }) => id)];
+}
+
 export interface DraftWriter<Values> {
   /** Call on every change. The draft is saved after a pause, on unmount and when the app leaves the foreground. */
   saveDraft(values: Values): void;
@@ -38,7 +52,8 @@ export interface DraftWriter<Values> {
   discardDraft(): void;
 }
 
-function createDraftWriter<Values>({ uid, queue }: Account, key: string): DraftWriter<Values> & { flush(): void } {
+function createDraftWriter<Values>(account: Account, key: string): DraftWriter<Values> & { flush(): void } {
+  const { uid, queue } = account;
   let unsavedDraft: FormDraft | undefined;
   let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -70,8 +85,7 @@ function createDraftWriter<Values>({ uid, queue }: Account, key: string): DraftW
     },
     discardDraft() {
       cancelAutosave();
-      void queue.discardDraft(key);
-      void queue.enqueue({ writes: [buildDraftDeletion(uid, key)], refusalNotice: null });
+      void deleteDraft(account, key);
     },
   };
 }

@@ -5,11 +5,13 @@ import { useMemo } from 'react';
 import { useAccount } from '../contexts/AccountContext';
 import { defineDocumentResource } from './core/resource';
 import { useResource } from './core/useResource';
-import { attachDraft } from './drafts';
-import type { FormDraft, NewEdit } from './queue/edit';
+import { attachDraft, deleteDraft } from './drafts';
+import type { DocumentWrite, FormDraft, NewEdit } from './queue/edit';
+import { useEditQueueState } from './queue/useEditQueue';
 import type { Account } from './session/account';
 
-export type EntrySection = 'skills' | 'experience' | 'education';
+const ENTRY_SECTIONS = ['skills', 'experience', 'education'] as const;
+export type EntrySection = (typeof ENTRY_SECTIONS)[number];
 
 const getProfilePath = (uid: string): string => `profiles/${uid}`;
 
@@ -26,11 +28,10 @@ export function useProfile(): UseQueryResult<Profile | null> {
 
 /** Every method queues its edit. The first edit of a new account also creates the blank profile. */
 export interface ProfileEditor {
-  /** Pass only the changed fields. `subjectId` is `profile`. */
+  /** Pass only the changed fields. The entries of a map are merged into the stored ones. */
   saveFields(fields: Partial<ProfileFields>, draft?: FormDraft): Promise<void>;
   /** For fields that the candidate did not type, such as `setupStep`: not counted as a waiting change. */
   saveBackgroundFields(fields: Partial<ProfileFields>): Promise<void>;
-  /** `subjectId` is the entry's id. */
   saveEntry<Section extends EntrySection>(
     section: Section,
     entry: Profile[Section][string],
@@ -39,7 +40,8 @@ export interface ProfileEditor {
   deleteEntry(section: EntrySection, entryId: string): Promise<void>;
 }
 
-function createProfileEditor({ uid, queue }: Account, isProfileMissing: boolean): ProfileEditor {
+function createProfileEditor(account: Account, isProfileMissing: boolean): ProfileEditor {
+  const { uid, queue } = account;
   const path = getProfilePath(uid);
   const mergeWrite = { type: 'merge' as const, path, timestampFields: ['updatedAt'] };
 
@@ -62,16 +64,18 @@ function createProfileEditor({ uid, queue }: Account, isProfileMissing: boolean)
   }
 
   return {
-    saveFields: (fields, draft) =>
-      enqueueProfileEdit(
-        { subjectId: 'profile', refusalNotice: buildRefusalNotice('profile'), writes: [{ ...mergeWrite, fields }] },
-        draft,
-      ),
+    async saveFields(fields, draft) {
+      if (Object.keys(fields).length > 0) {
+        const edit = { refusalNotice: buildRefusalNotice('profile'), writes: [{ ...mergeWrite, fields }] };
+        await enqueueProfileEdit(edit, draft);
+      } else if (draft) {
+        await deleteDraft(account, draft.key);
+      }
+    },
     saveBackgroundFields: (fields) => enqueueProfileEdit({ refusalNotice: null, writes: [{ ...mergeWrite, fields }] }),
     saveEntry: (section, entry, draft) =>
       enqueueProfileEdit(
         {
-          subjectId: entry.id,
           refusalNotice: buildRefusalNotice(section),
           writes: [{ ...mergeWrite, fields: { [section]: { [entry.id]: entry } } }],
         },
@@ -89,4 +93,20 @@ export function useProfileEditor(): ProfileEditor {
   const account = useAccount();
   const isProfileMissing = useProfile().data === null;
   return useMemo(() => createProfileEditor(account, isProfileMissing), [account, isProfileMissing]);
+}
+
+function writesAnyKey(write: DocumentWrite, keys: string[]): boolean {
+  if (write.type === 'delete') return false;
+  const entryIds = ENTRY_SECTIONS.flatMap((section) => Object.keys(write.fields[section] ?? {}));
+  return [...Object.keys(write.fields), ...entryIds].some((key) => keys.includes(key));
+}
+
+/** Whether a change to one of `keys` has not reached the server yet. A key is a field name or an entry id. */
+export function useIsProfileChangePending(keys: string[]): boolean {
+  const path = getProfilePath(useAccount().uid);
+  return useEditQueueState(({ pendingEdits }) =>
+    pendingEdits
+      .filter((edit) => edit.refusalNotice !== null)
+      .some((edit) => edit.writes.some((write) => write.path === path && writesAnyKey(write, keys))),
+  );
 }

@@ -18,7 +18,7 @@ export function useSalary(): UseQueryResult<Salary | null> {
   return useResource(salaryResource);
 }
 
-/** The first save needs every field; later saves pass only the changed ones. */
+/** Pass only the changed fields. The first save must include `salaryCurrency`. `subjectId` is `salary`. */
 export function useSaveSalary(): (fields: Partial<SalaryFields>, draft?: FormDraft) => Promise<void> {
   const { uid, queue } = useAccount();
   return (fields, draft) => {
