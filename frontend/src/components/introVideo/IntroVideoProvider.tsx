@@ -1,0 +1,42 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useAccount } from '../../contexts/AccountContext';
+import { IntroVideoContext } from '../../contexts/IntroVideoContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useMediaDeletions } from '../../data/introVideo/mediaDeletions';
+import { useIntroVideo } from '../../data/introVideo/useIntroVideo';
+import { createVideoRecords } from '../../data/introVideo/videoRecords';
+import { createIntroVideoWorkflow } from '../../data/introVideo/workflow';
+import { useToast } from '../ui/ToastProvider';
+
+const TOAST_BY_STATUS = {
+  ready: { message: 'Your intro video is on your profile', tone: 'success' },
+  failed: { message: "Your intro video wasn't uploaded", tone: 'danger' },
+} as const;
+
+/** Mount it once per account, above the navigator. */
+export function IntroVideoProvider({ children }: { children: ReactNode }): ReactElement {
+  const services = useServices();
+  const account = useAccount();
+  const { showToast } = useToast();
+  const [workflow] = useState(() =>
+    createIntroVideoWorkflow(services, {
+      uid: account.uid,
+      storage: account.storage,
+      connectionStore: account.connection.store,
+      records: createVideoRecords(account),
+      onUploadEnd: (status) => showToast(TOAST_BY_STATUS[status]),
+    }),
+  );
+
+  useEffect(() => {
+    void workflow.recoverUpload();
+    void workflow.restorePendingClip();
+    return workflow.abortAttempt;
+  }, [workflow]);
+
+  // An upload that ends on another screen needs the current video, in order to replace it.
+  useIntroVideo();
+  useMediaDeletions();
+
+  return <IntroVideoContext value={workflow}>{children}</IntroVideoContext>;
+}

@@ -1,0 +1,36 @@
+import type { ClipProblem } from '@rolelight/domain';
+import { createStore } from 'zustand';
+import type { StoreApi } from 'zustand';
+import type { AccountStorage } from '../core/accountStorage';
+import { videoDraftSchema } from './draft';
+import type { VideoDraft } from './draft';
+
+const DRAFT_STORAGE_KEY = 'introVideoDraft';
+
+export type CaptureSource = 'camera' | 'library';
+export type CaptureProblem = ClipProblem | 'camera-denied' | 'microphone-denied';
+
+export interface DraftState {
+  draft: VideoDraft | null;
+  /** Of the running compression or transfer. */
+  progressPercent: number;
+  /** The picker that is open or is still delivering its clip. */
+  activeSource: CaptureSource | null;
+  captureProblem: CaptureProblem | null;
+}
+
+export type DraftStore = StoreApi<DraftState>;
+
+/** `draft` survives a restart. */
+export function createDraftStore(storage: Pick<AccountStorage, 'read' | 'write'>): DraftStore {
+  const store = createStore<DraftState>(() => ({
+    draft: storage.read(DRAFT_STORAGE_KEY, videoDraftSchema.nullable()) ?? null,
+    progressPercent: 0,
+    activeSource: null,
+    captureProblem: null,
+  }));
+  store.subscribe(({ draft }, previousState) => {
+    if (draft !== previousState.draft) void storage.write(DRAFT_STORAGE_KEY, draft);
+  });
+  return store;
+}

@@ -1,0 +1,36 @@
+import type { IntroVideoServices } from '../../services/introVideo/types';
+import type { Services } from '../../services/types';
+import type { AccountStorage } from '../core/accountStorage';
+import { createClipCapture } from './clipCapture';
+import type { ClipCapture } from './clipCapture';
+import { createDraftFiles } from './draftFiles';
+import type { DraftFiles } from './draftFiles';
+import { createDraftStore } from './draftStore';
+import type { DraftStore } from './draftStore';
+import { createUploader } from './uploader';
+import type { Uploader, UploaderContext } from './uploader';
+
+type WorkflowServices = Omit<IntroVideoServices, 'VideoSurface'> & Pick<Services, 'crashReporter' | 'generateId'>;
+
+interface WorkflowOptions extends Pick<UploaderContext, 'uid' | 'connectionStore' | 'records' | 'onUploadEnd'> {
+  storage: Pick<AccountStorage, 'read' | 'write'>;
+}
+
+/** One per signed-in account and independent of the screens, so an upload continues when the screen changes. */
+export interface IntroVideoWorkflow extends ClipCapture, Uploader, Pick<DraftFiles, 'getOriginalFile'> {
+  store: DraftStore;
+  deleteVideo(): Promise<void>;
+}
+
+export function createIntroVideoWorkflow(services: WorkflowServices, options: WorkflowOptions): IntroVideoWorkflow {
+  const store = createDraftStore(options.storage);
+  const draftFiles = createDraftFiles(services, options.uid);
+  const context = { ...services, ...options, store, draftFiles };
+  return {
+    ...createClipCapture(context),
+    ...createUploader(context),
+    store,
+    getOriginalFile: draftFiles.getOriginalFile,
+    deleteVideo: options.records.removePublishedVideo,
+  };
+}
