@@ -18,7 +18,6 @@ export function PublishedVideoActions(): ReactElement {
     setAction(null);
   }
 
-  // Inline instead of in a sheet: iOS cannot dismiss a sheet while the picker above it is still closing.
   if (action === 're-record' || hasCaptureProblem) {
     return (
       <>
