@@ -136,7 +136,11 @@ test.describe('the private bucket', () => {
   }
 
   async function signUpload(candidate: TestUser, sizeBytes: number) {
-    const request = { operation: 'upload' as const, mediaPublicId: buildMediaPublicId(candidate.uid, 'video'), sizeBytes };
+    const request = {
+      operation: 'upload' as const,
+      mediaPublicId: buildMediaPublicId(candidate.uid, 'video'),
+      sizeBytes,
+    };
     return callFunction(await connectToFunctions(candidate), signMediaUrlContract, request);
   }
 
@@ -164,7 +168,11 @@ test.describe('the private bucket', () => {
   test('refuses another content type than video/mp4', async () => {
     const { url, headers } = await signUpload(await createCandidate(), 4);
 
-    const response = await fetch(url, { method: 'PUT', headers: { ...headers, 'Content-Type': 'text/html' }, body: '1234' });
+    const response = await fetch(url, {
+      method: 'PUT',
+      headers: { ...headers, 'Content-Type': 'text/html' },
+      body: '1234',
+    });
 
     expect(response.status).toBe(403);
   });

@@ -27,18 +27,22 @@ class StorageServer {
   async start() {
     await assertPortsFree({ MinIO: Number(port) });
     mkdirSync(this.directory, { recursive: true });
-    this.child = spawn(findExecutable(['minio'], 'MinIO'), ['server', 'data', '--address', host, '--certs-dir', 'certs'], {
-      cwd: this.directory,
-      stdio: 'ignore',
-      env: {
-        ...process.env,
-        MINIO_ROOT_USER: config.accessKeyId,
-        MINIO_ROOT_PASSWORD: config.secretAccessKey,
-        MINIO_UPDATE: 'off',
-        MINIO_BROWSER: 'off',
-        MINIO_CALLHOME_ENABLE: 'off',
+    this.child = spawn(
+      findExecutable(['minio'], 'MinIO'),
+      ['server', 'data', '--address', host, '--certs-dir', 'certs'],
+      {
+        cwd: this.directory,
+        stdio: 'ignore',
+        env: {
+          ...process.env,
+          MINIO_ROOT_USER: config.accessKeyId,
+          MINIO_ROOT_PASSWORD: config.secretAccessKey,
+          MINIO_UPDATE: 'off',
+          MINIO_BROWSER: 'off',
+          MINIO_CALLHOME_ENABLE: 'off',
+        },
       },
-    });
+    );
     await expect(() => this.createBucket()).toPass({ timeout: 60_000 });
   }
 

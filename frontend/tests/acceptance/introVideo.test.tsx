@@ -160,7 +160,10 @@ describe('playback', () => {
     await failPlayback(42);
 
     await waitFor(() =>
-      expect(screen.getByTestId('video-surface').props).toMatchObject({ uri: 'file:///renewed.mp4', startPositionSec: 42 }),
+      expect(screen.getByTestId('video-surface').props).toMatchObject({
+        uri: 'file:///renewed.mp4',
+        startPositionSec: 42,
+      }),
     );
   });
 
