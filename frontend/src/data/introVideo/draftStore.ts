@@ -21,10 +21,18 @@ export interface DraftState {
 
 export type DraftStore = StoreApi<DraftState>;
 
+function readDraft(storage: AccountStorage): VideoDraft | null {
+  return storage.read(DRAFT_STORAGE_KEY, videoDraftSchema.nullable()) ?? null;
+}
+
+export function hasVideoDraft(storage: AccountStorage): boolean {
+  return readDraft(storage) !== null;
+}
+
 /** `draft` survives a restart. */
-export function createDraftStore(storage: Pick<AccountStorage, 'read' | 'write'>): DraftStore {
+export function createDraftStore(storage: AccountStorage): DraftStore {
   const store = createStore<DraftState>(() => ({
-    draft: storage.read(DRAFT_STORAGE_KEY, videoDraftSchema.nullable()) ?? null,
+    draft: readDraft(storage),
     progressPercent: 0,
     activeSource: null,
     captureProblem: null,

@@ -13,7 +13,7 @@ import type { Uploader, UploaderContext } from './uploader';
 type WorkflowServices = Omit<IntroVideoServices, 'VideoSurface'> & Pick<Services, 'crashReporter' | 'generateId'>;
 
 interface WorkflowOptions extends Pick<UploaderContext, 'uid' | 'connectionStore' | 'records' | 'onUploadEnd'> {
-  storage: Pick<AccountStorage, 'read' | 'write'>;
+  storage: AccountStorage;
 }
 
 /** One per signed-in account and independent of the screens, so an upload continues when the screen changes. */
