@@ -1,16 +1,19 @@
-import { groupItems, normalizeName } from '../common';
-import type { CriterionScore, Feedback, ScoredFeedback } from '../records';
+import { groupItems } from '../common';
+import type { Application, CriterionScore } from '../records';
+import type { FeedbackEntry } from '../schedule';
+import { getCriterionKey, type Criterion } from './criteria';
 
 const FOCUS_AREA_COUNT = 3;
 
-export type Criterion = Pick<CriterionScore, 'category' | 'criterion'>;
-
-export type CriterionSample = CriterionScore & Pick<Feedback, 'publishedAt'>;
+export interface CriterionSample extends CriterionScore {
+  interviewAt: number;
+  application: Application;
+}
 
 export interface CriterionSummary extends Criterion {
   key: string;
   averageScore: number;
-  /** Oldest first. */
+  /** Oldest interview first. */
   samples: CriterionSample[];
   firstScore: number;
   latestScore: number;
@@ -18,6 +21,7 @@ export interface CriterionSummary extends Criterion {
 }
 
 export interface FeedbackSummary {
+  entries: FeedbackEntry[];
   interviewCount: number;
   averageRating: number;
   /** Highest average first. */
@@ -26,19 +30,16 @@ export interface FeedbackSummary {
   focusAreas: CriterionSummary[];
 }
 
-/** Interviewers spell criteria differently, so names are compared case-insensitively within a category. */
-export function getCriterionKey({ category, criterion }: Criterion): string {
-  return `${category}:${normalizeName(criterion)}`;
-}
-
 function calculateAverage(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-function summarizeCriteria(feedbackList: readonly ScoredFeedback[]): CriterionSummary[] {
-  const allSamples = feedbackList
-    .flatMap(({ scores, publishedAt }) => scores.map((score) => ({ ...score, publishedAt })))
-    .sort((first, second) => first.publishedAt - second.publishedAt);
+function summarizeCriteria(entries: FeedbackEntry[]): CriterionSummary[] {
+  const allSamples = entries
+    .flatMap(({ feedback, interview, application }) =>
+      feedback.scores.map((score) => ({ ...score, interviewAt: interview.startAt, application })),
+    )
+    .sort((first, second) => first.interviewAt - second.interviewAt);
 
   return [...groupItems(allSamples, getCriterionKey)].flatMap(([key, samples]) => {
     const firstSample = samples[0];
@@ -63,13 +64,14 @@ function compareTiedCriteria(first: CriterionSummary, second: CriterionSummary):
   return second.samples.length - first.samples.length || (first.key < second.key ? -1 : 1);
 }
 
-/** Returns null when `feedbackList` is empty. */
-export function summarizeFeedback(feedbackList: readonly ScoredFeedback[]): FeedbackSummary | null {
-  if (feedbackList.length === 0) return null;
-  const criteria = summarizeCriteria(feedbackList);
+/** Returns null when `entries` is empty. */
+export function summarizeFeedback(entries: FeedbackEntry[]): FeedbackSummary | null {
+  if (entries.length === 0) return null;
+  const criteria = summarizeCriteria(entries);
   return {
-    interviewCount: new Set(feedbackList.map(({ interviewId }) => interviewId)).size,
-    averageRating: calculateAverage(feedbackList.map(({ overallRating }) => overallRating)),
+    entries,
+    interviewCount: new Set(entries.map(({ interview }) => interview.id)).size,
+    averageRating: calculateAverage(entries.map(({ feedback }) => feedback.overallRating)),
     criteria: [...criteria].sort(
       (first, second) => second.averageScore - first.averageScore || compareTiedCriteria(first, second),
     ),

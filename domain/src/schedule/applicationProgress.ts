@@ -55,10 +55,13 @@ export function joinApplicationRecords(records: ApplicationRecords): Application
   });
 }
 
+export function listInterviewEntries(progressList: readonly ApplicationProgress[]): InterviewEntry[] {
+  return progressList.flatMap(({ interviewEntries }) => interviewEntries);
+}
+
 /** Newest first. */
 export function listFeedbackEntries(progressList: readonly ApplicationProgress[]): FeedbackEntry[] {
-  return progressList
-    .flatMap(({ interviewEntries }) => interviewEntries)
+  return listInterviewEntries(progressList)
     .flatMap(({ feedbackList, ...entry }) => feedbackList.map((feedback) => ({ ...entry, feedback })))
     .sort((first, second) => second.feedback.publishedAt - first.feedback.publishedAt);
 }

@@ -1,6 +1,11 @@
 import { getJoinWindow, getJoinWindowState } from '../common';
 import { isInterviewPending, type Interview } from '../records';
-import { compareStartTimes, type ApplicationProgress, type InterviewEntry } from './applicationProgress';
+import {
+  compareStartTimes,
+  listInterviewEntries,
+  type ApplicationProgress,
+  type InterviewEntry,
+} from './applicationProgress';
 
 export interface InterviewSchedule {
   /** Earliest first. */
@@ -15,9 +20,9 @@ export function isInterviewUpcoming(interview: Interview, now: number): boolean 
 }
 
 export function buildInterviewSchedule(progressList: readonly ApplicationProgress[], now: number): InterviewSchedule {
-  const entries = progressList
-    .flatMap(({ interviewEntries }) => interviewEntries)
-    .sort((first, second) => compareStartTimes(first.interview, second.interview));
+  const entries = listInterviewEntries(progressList).sort((first, second) =>
+    compareStartTimes(first.interview, second.interview),
+  );
   return {
     upcomingEntries: entries.filter(({ interview }) => isInterviewUpcoming(interview, now)),
     pastEntries: entries.filter(({ interview }) => !isInterviewUpcoming(interview, now)).reverse(),

@@ -1,17 +1,18 @@
-import { joinApplicationRecords, type ApplicationProgress } from '@rolelight/domain';
+import { joinApplicationRecords, listFeedbackEntries, summarizeFeedback } from '@rolelight/domain';
+import type { ApplicationProgress, FeedbackSummary } from '@rolelight/domain';
 import { useMemo } from 'react';
 import { useApplications } from './applications';
 import { useFeedback } from './feedback';
 import { useInterviews, useSlots } from './interviews';
 
-export interface ApplicationProgressQuery {
+interface JoinedQuery<Data> {
   /** Undefined until applications, slots, interviews and feedback have all loaded. */
-  data: ApplicationProgress[] | undefined;
+  data: Data | undefined;
   isError: boolean;
   refetch: () => Promise<unknown>;
 }
 
-export function useApplicationProgress(): ApplicationProgressQuery {
+export function useApplicationProgress(): JoinedQuery<ApplicationProgress[]> {
   const queries = [useApplications(), useSlots(), useInterviews(), useFeedback()] as const;
   const [{ data: applications }, { data: slots }, { data: interviews }, { data: feedbackList }] = queries;
 
@@ -25,4 +26,11 @@ export function useApplicationProgress(): ApplicationProgressQuery {
     isError: queries.some((query) => query.data === undefined && query.isError),
     refetch: () => Promise.all(queries.map((query) => query.refetch())),
   };
+}
+
+/** `data` is null when no feedback has been published. */
+export function useFeedbackSummary(): JoinedQuery<FeedbackSummary | null> {
+  const { data: progressList, ...queryState } = useApplicationProgress();
+  const data = useMemo(() => progressList && summarizeFeedback(listFeedbackEntries(progressList)), [progressList]);
+  return { data, ...queryState };
 }

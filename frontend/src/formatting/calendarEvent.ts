@@ -1,4 +1,5 @@
 import { getEndTime, type Application, type Interview } from '@rolelight/domain';
+import { buildInterviewLink } from '../navigation/linking';
 import type { CalendarEvent } from '../services/calendar/types';
 
 export interface InterviewBooking {
@@ -16,6 +17,6 @@ export function formatCalendarEvent(
     notes: 'Join from 10 minutes before the start:',
     startAt: interview.startAt,
     endAt: getEndTime(interview),
-    linkPath: `interviews/${interview.id}`,
+    url: buildInterviewLink(interview.id),
   };
 }

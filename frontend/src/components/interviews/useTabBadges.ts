@@ -1,6 +1,6 @@
 import { needsAnswer } from '@rolelight/domain';
 import { useApplicationProgress } from '../../data/applicationProgress';
-import { useScheduleTime } from '../../data/useServerTime';
+import { useScheduleTime } from '../../data/useScheduleTime';
 import type { TabParamList } from '../../navigation/types';
 
 /** Counts the applications whose proposed slots await an answer. A tab with nothing to answer has no entry. */

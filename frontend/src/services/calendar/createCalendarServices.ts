@@ -4,7 +4,6 @@ import {
   createEventInCalendarAsync,
   requestCalendarPermissionsAsync,
 } from 'expo-calendar/legacy';
-import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import type { CoreServices } from '../core/types';
 import type { CalendarEvent, CalendarResult, CalendarServices } from './types';
@@ -16,9 +15,8 @@ async function requestFormPermission(): Promise<boolean> {
   return (await requestCalendarPermissionsAsync()).granted;
 }
 
-async function addEvent({ title, notes, startAt, endAt, linkPath }: CalendarEvent): Promise<CalendarResult> {
+async function addEvent({ title, notes, startAt, endAt, url }: CalendarEvent): Promise<CalendarResult> {
   if (!(await requestFormPermission())) return 'permission-denied';
-  const url = createURL(linkPath);
   const { action } = await createEventInCalendarAsync({
     title,
     // Android events have no URL field.

@@ -3,8 +3,7 @@ export interface CalendarEvent {
   notes: string;
   startAt: number;
   endAt: number;
-  /** The deep-link path that the event opens, without the URL scheme. */
-  linkPath: string;
+  url: string;
 }
 
 /** `dismissed` also covers Android, which does not report whether the candidate saved the event. */

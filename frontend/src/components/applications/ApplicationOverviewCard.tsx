@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ApplicationProgress } from '@rolelight/domain';
+import type { ReactElement } from 'react';
+import { useIsEditPending } from '../../data/queue/useEditQueue';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { SectionLabel } from '../ui/SectionLabel';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { useAnnouncement } from '../ui/useAnnouncement';
+import { ApplicationHeading } from './ApplicationHeading';
+import { ApplicationStatusRow } from './ApplicationStatusRow';
+import { formatNextStep } from './statusTexts';
+import { WithdrawButton } from './WithdrawButton';
+
+export function ApplicationOverviewCard({
+  progress,
+  now,
+}: {
+  progress: ApplicationProgress;
+  now: number;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { application } = progress;
+  const nextStep = useIsEditPending(application.id)
+    ? `This change is saved on your phone. ${application.companyName} gets it as soon as you're online.`
+    : formatNextStep(progress, now);
+  useAnnouncement(nextStep);
+
+  return (
+    <Card>
+      <ApplicationHeading application={application} />
+      <ApplicationStatusRow progress={progress} now={now} />
+      <Divider />
+      <Stack gap="xs">
+        <SectionLabel>What happens next</SectionLabel>
+        <Text>{nextStep}</Text>
+      </Stack>
+      <Stack gap="xs">
+        <Button
+          label="View job"
+          variant="secondary"
+          size="compact"
+          onPress={() => navigation.navigate('JobDetail', { jobId: application.jobId })}
+        />
+        <WithdrawButton application={application} />
+      </Stack>
+    </Card>
+  );
+}

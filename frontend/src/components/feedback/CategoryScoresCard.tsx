@@ -1,0 +1,30 @@
+import type { CategoryGroup, CriterionScore } from '@rolelight/domain';
+import type { ReactElement } from 'react';
+import { CATEGORY_NAMES } from '../../formatting/feedback';
+import { DividedRows } from '../lists/DividedRows';
+import { Card } from '../ui/Card';
+import { SectionLabel } from '../ui/SectionLabel';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { ScoreRow } from './ScoreRow';
+
+export function CategoryScoresCard({ group }: { group: CategoryGroup<CriterionScore> }): ReactElement {
+  const categoryName = CATEGORY_NAMES[group.category];
+  return (
+    <Card role="group" aria-label={categoryName}>
+      <SectionLabel>{categoryName}</SectionLabel>
+      <DividedRows>
+        {group.items.map(({ id, criterion, score, note }) => (
+          <Stack key={id} gap="xxs">
+            <ScoreRow title={criterion.trim()} score={score} />
+            {note ? (
+              <Text variant="caption" color="textMuted" selectable>
+                {note}
+              </Text>
+            ) : null}
+          </Stack>
+        ))}
+      </DividedRows>
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import type { InterviewBooking } from '../../formatting/calendarEvent';
+import { formatTimeRange, formatWeekdayDate } from '../../formatting/dates';
+import { ApplicationHeading } from '../applications/ApplicationHeading';
+import { NotificationPermissionBanner } from '../notifications/NotificationPermissionBanner';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { useAddToCalendar } from './useAddToCalendar';
+
+interface BookingSheetProps {
+  booking: InterviewBooking | null;
+  now: number;
+  onClose: () => void;
+}
+
+/** Confirms an accepted slot and offers the calendar entry. */
+export function BookingSheet({ booking, now, onClose }: BookingSheetProps): ReactElement {
+  const { mutate: addToCalendar, isPending } = useAddToCalendar();
+
+  // iOS presents its event form from this sheet's modal, so the sheet closes only after the form has.
+  const footer = booking && (
+    <>
+      <Button
+        label="Add to calendar"
+        icon="calendar-outline"
+        isLoading={isPending}
+        onPress={() => addToCalendar(booking, { onSuccess: onClose })}
+      />
+      <Button label="Not now" variant="secondary" onPress={onClose} />
+    </>
+  );
+
+  return (
+    <Sheet isVisible={booking !== null} title="Interview booked" footer={footer} onClose={onClose}>
+      {booking && (
+        <>
+          <ApplicationHeading application={booking.application} />
+          <Banner
+            tone="success"
+            message={`${formatWeekdayDate(booking.interview.startAt, now)} · ${formatTimeRange(booking.interview)}`}
+          />
+          <NotificationPermissionBanner />
+        </>
+      )}
+    </Sheet>
+  );
+}
