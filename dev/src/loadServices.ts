@@ -1,0 +1,17 @@
+import type { Services } from '@rolelight/frontend/src/services/types';
+import { signInWithEmailAndPassword } from 'firebase/auth';
+import { Platform } from 'react-native';
+import { devOptions } from './devOptions';
+import { TEST_PASSWORD } from './testLogins';
+
+// The imports are dynamic because native modules throw when a browser evaluates them, and the reverse.
+const createPlatformServices: () => Promise<Services> =
+  Platform.OS === 'web'
+    ? async () => (await import('./services/createPreviewServices')).createPreviewServices()
+    : async () => (await import('./services/createPhoneServices')).createPhoneServices();
+
+export async function loadServices(): Promise<Services> {
+  const services = await createPlatformServices();
+  if (devOptions.signInAs) await signInWithEmailAndPassword(services.firebase.auth, devOptions.signInAs, TEST_PASSWORD);
+  return services;
+}

@@ -1,0 +1,4 @@
+export interface PanelAction {
+  label: string;
+  run(): void | Promise<void>;
+}
