@@ -12,7 +12,10 @@ async function chooseVideo(): Promise<PickerResult> {
 
 /** A desktop browser has no camera app, so recording also opens the file dialog. */
 export const browserPicker: VideoPicker = {
-  recordVideo: chooseVideo,
+  async recordVideo() {
+    const { state } = await navigator.permissions.query({ name: 'camera' });
+    return state === 'denied' ? { status: 'camera-denied' } : chooseVideo();
+  },
   chooseVideo,
   getPendingResult: () => Promise.resolve({ status: 'cancelled' }),
 };

@@ -5,6 +5,7 @@ import { videoPicker } from '@rolelight/frontend/src/services/introVideo/videoPi
 import { VideoSurface } from '@rolelight/frontend/src/services/introVideo/VideoSurface';
 import { File, Paths } from 'expo-file-system';
 import { devOptions } from '../../devOptions';
+import { createFakeCompressor } from './fakeCompressor';
 import { createFakeMediaStore } from './fakeMediaStore';
 import { mediaFaults } from './panelActions';
 
@@ -23,7 +24,7 @@ export async function createPhoneIntroVideoServices(coreServices: CoreServices):
 
   return {
     mediaStore: createFakeMediaStore({ videoFiles, copyFile, faults: mediaFaults }),
-    videoCompressor: { compress: copyFile },
+    videoCompressor: createFakeCompressor(copyFile),
     videoPicker,
     videoFiles,
     VideoSurface,

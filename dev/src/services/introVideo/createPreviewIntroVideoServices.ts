@@ -7,6 +7,7 @@ import { devOptions } from '../../devOptions';
 import { copyBlob, createBlobFiles } from './blobFiles';
 import { browserPicker } from './browserPicker';
 import { browserTransport } from './browserTransport';
+import { createFakeCompressor } from './fakeCompressor';
 import { createFakeMediaStore } from './fakeMediaStore';
 import { mediaFaults } from './panelActions';
 
@@ -17,7 +18,7 @@ export function createPreviewIntroVideoServices({ firebase }: CoreServices): Int
       devOptions.mediaStore === 'production'
         ? createS3MediaStore(firebase.functions, browserTransport)
         : createFakeMediaStore({ videoFiles, copyFile: copyBlob, faults: mediaFaults }),
-    videoCompressor: { compress: copyBlob },
+    videoCompressor: createFakeCompressor(copyBlob),
     videoPicker: browserPicker,
     videoFiles,
     VideoSurface,

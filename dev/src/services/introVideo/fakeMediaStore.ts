@@ -1,12 +1,11 @@
 import { MediaStoreError, type MediaStore } from '@rolelight/frontend/src/services/introVideo/mediaStore';
 import type { VideoFiles } from '@rolelight/frontend/src/services/introVideo/types';
 
-const STEP_COUNT = 20;
-const FAULT_STEP_INDEX = STEP_COUNT / 2;
+const FAULT_FRACTION = 0.5;
 
-export type UploadFault = 'drop' | 'refusal' | 'stall';
+type UploadFault = 'drop' | 'refusal' | 'stall';
 
-/** Each fault applies once and is then reset. An upload fault occurs at 50%. */
+/** Each fault applies once and is then reset. */
 export interface MediaFaults {
   nextUploadFault: UploadFault | null;
   failsNextDeletion: boolean;
@@ -40,12 +39,12 @@ export function createFakeMediaStore(options: FakeMediaStoreOptions): MediaStore
     async upload(fileUri, onProgress, { mediaPublicId, signal }) {
       const fault = faults.nextUploadFault;
       faults.nextUploadFault = null;
-      for (let stepIndex = 1; stepIndex <= STEP_COUNT; stepIndex += 1) {
-        await new Promise((resolve) => setTimeout(resolve, uploadDurationMs / STEP_COUNT));
-        if (signal.aborted) throw new MediaStoreError('connection-lost', 'upload was aborted');
-        onProgress(stepIndex / STEP_COUNT);
-        if (stepIndex === FAULT_STEP_INDEX) await simulateFault(fault, signal);
-      }
+      await simulateProgress(uploadDurationMs, signal, async (fraction) => {
+        onProgress(fraction);
+        if (fraction === FAULT_FRACTION) await simulateFault(fault, signal);
+      });
+      if (signal.aborted) throw new MediaStoreError('connection-lost', 'upload was aborted');
+
       const path = getFilePath(mediaPublicId);
       if (!(await videoFiles.getFile(path))) await videoFiles.moveFile(await copyFile(fileUri), path);
       return { mediaPublicId, url: `fake-media://bucket/${mediaPublicId}` };
