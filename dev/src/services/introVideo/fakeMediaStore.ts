@@ -1,5 +1,6 @@
 import { MediaStoreError, type MediaStore } from '@rolelight/frontend/src/services/introVideo/mediaStore';
 import type { VideoFiles } from '@rolelight/frontend/src/services/introVideo/types';
+import { simulateProgress } from './simulateProgress';
 
 const FAULT_FRACTION = 0.5;
 

@@ -1,4 +1,4 @@
-import { createFakeMediaStore, createMediaFaults } from '../../../../dev/src/services/introVideo/fakeMediaStore';
+import { createFakeMediaStore, createMediaFaults } from '@rolelight/dev/src/services/introVideo/fakeMediaStore';
 import type { PickerResult, VideoCompressor, VideoFiles } from '../../../src/services/introVideo/types';
 
 const DOCUMENTS_URI = 'file:///documents/';
