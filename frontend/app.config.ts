@@ -43,6 +43,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // iOS asks when WebRTC tries a direct route to an address on the same network.
+      NSLocalNetworkUsageDescription: 'Rolelight uses the local network to connect your video interviews.',
+      // An interview keeps its sound while the candidate is in another app.
+      UIBackgroundModes: ['audio'],
+    },
     privacyManifests,
   },
   android: {
@@ -75,7 +81,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       {
         image: `${ASSET_DIRECTORY}/splash-icon.png`,
-        imageWidth: 112,
+        imageWidth: 96,
         backgroundColor: BRAND_COLOR,
         dark: { image: `${ASSET_DIRECTORY}/splash-icon.png`, backgroundColor: DARK_BRAND_COLOR },
       },

@@ -1,5 +1,5 @@
-import type { FetchStatus } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { OfflineError } from '../../data/core/connection';
 import { ErrorState } from './ErrorState';
 import { ScreenContent } from './ScreenContent';
 import { Skeleton } from './Skeleton';
@@ -7,8 +7,7 @@ import { Skeleton } from './Skeleton';
 /** The part of a TanStack query result that decides what a screen shows. */
 export interface QueryState<Data> {
   data: Data | undefined;
-  isError: boolean;
-  fetchStatus?: FetchStatus;
+  error: Error | null;
   refetch: () => unknown;
 }
 
@@ -35,17 +34,17 @@ export function QueryStateView<Queries extends readonly QueryState<unknown>[]>({
   const unloadedQueries = queries.filter((query) => query.data === undefined);
   if (unloadedQueries.length === 0) return children(...(queries.map((query) => query.data) as LoadedData<Queries>));
 
-  function refetchQueries(): void {
-    unloadedQueries.forEach((query) => query.refetch());
-  }
+  const error = unloadedQueries.find((query) => query.error)?.error;
+  if (!error) return <ScreenContent>{skeleton}</ScreenContent>;
 
-  function renderPlaceholder(): ReactNode {
-    if (unloadedQueries.some((query) => query.fetchStatus === 'paused'))
-      return <ErrorState kind="offline" onRetry={refetchQueries} />;
-    if (unloadedQueries.some((query) => query.isError))
-      return <ErrorState title={errorTitle} onRetry={refetchQueries} />;
-    return skeleton;
-  }
-
-  return <ScreenContent>{renderPlaceholder()}</ScreenContent>;
+  const isOffline = error instanceof OfflineError;
+  return (
+    <ScreenContent>
+      <ErrorState
+        kind={isOffline ? 'offline' : 'error'}
+        title={isOffline ? undefined : errorTitle}
+        onRetry={() => unloadedQueries.forEach((query) => query.refetch())}
+      />
+    </ScreenContent>
+  );
 }
