@@ -11,7 +11,7 @@ export async function createPhoneServices(): Promise<Services> {
   const coreServices = createDevCoreServices(createAuthPersistence());
   return {
     ...coreServices,
-    ...createPhoneCalendarServices(coreServices),
+    ...createPhoneCalendarServices(),
     ...createPhoneDocumentServices(coreServices),
     ...createPhoneNotificationServices(coreServices),
     ...(await createPhoneIntroVideoServices(coreServices)),

@@ -21,7 +21,7 @@ export function createProductionServices(): Services {
   });
   return {
     ...coreServices,
-    ...createCalendarServices(coreServices),
+    ...createCalendarServices(),
     ...createDocumentServices(coreServices),
     ...createIntroVideoServices(coreServices),
     ...createNotificationServices(coreServices),

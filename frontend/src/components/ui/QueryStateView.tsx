@@ -7,7 +7,8 @@ import { Skeleton } from './Skeleton';
 /** The part of a TanStack query result that decides what a screen shows. */
 export interface QueryState<Data> {
   data: Data | undefined;
-  error: Error | null;
+  isError: boolean;
+  error?: Error | null;
   refetch: () => unknown;
 }
 
@@ -34,10 +35,10 @@ export function QueryStateView<Queries extends readonly QueryState<unknown>[]>({
   const unloadedQueries = queries.filter((query) => query.data === undefined);
   if (unloadedQueries.length === 0) return children(...(queries.map((query) => query.data) as LoadedData<Queries>));
 
-  const error = unloadedQueries.find((query) => query.error)?.error;
-  if (!error) return <ScreenContent>{skeleton}</ScreenContent>;
+  const failedQuery = unloadedQueries.find((query) => query.isError);
+  if (!failedQuery) return <ScreenContent>{skeleton}</ScreenContent>;
 
-  const isOffline = error instanceof OfflineError;
+  const isOffline = failedQuery.error instanceof OfflineError;
   return (
     <ScreenContent>
       <ErrorState

@@ -17,7 +17,11 @@ const TAGLINE = "Let's get you\nback in.";
 export function ForgotPasswordScreen({ navigation, route }: StackScreenProps<'ForgotPassword'>): ReactElement {
   const { sendPasswordReset } = useAuthActions();
   const [recipientEmail, setRecipientEmail] = useState<string | null>(null);
-  const form = useForm({ resolver: zodResolver(passwordResetSchema), mode: 'onTouched', defaultValues: route.params });
+  const form = useForm({
+    resolver: zodResolver(passwordResetSchema),
+    mode: 'onTouched',
+    defaultValues: { email: route.params?.email ?? '' },
+  });
   const { submitForm, isSubmitting, failureMessage } = useAuthSubmit(form, async ({ email }) => {
     await sendPasswordReset(email);
     setRecipientEmail(email);

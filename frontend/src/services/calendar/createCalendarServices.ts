@@ -5,7 +5,6 @@ import {
   requestCalendarPermissionsAsync,
 } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
-import type { CoreServices } from '../core/types';
 import type { CalendarEvent, CalendarResult, CalendarServices } from './types';
 
 const MIN_IOS_VERSION_WITHOUT_PERMISSION = 17;
@@ -28,6 +27,6 @@ async function addEvent({ title, notes, startAt, endAt, url }: CalendarEvent): P
   return action === CalendarDialogResultActions.saved ? 'saved' : 'dismissed';
 }
 
-export function createCalendarServices(_coreServices: CoreServices): CalendarServices {
+export function createCalendarServices(): CalendarServices {
   return { calendar: { addEvent } };
 }
