@@ -20,3 +20,13 @@ export const basicsSchema = z.object({
   city: createTextSchema(cityMaxLength).min(1, 'Enter your city'),
 });
 export type Basics = z.infer<typeof basicsSchema>;
+
+export const BASICS_FIELD_NAMES = basicsSchema.keyof().options;
+
+export const BASICS_LABELS: Record<keyof Basics, string> = {
+  fullName: 'Full name',
+  headline: 'Headline',
+  email: 'E-mail',
+  phone: 'Phone',
+  city: 'City',
+};

@@ -17,22 +17,33 @@ export interface Currency {
   symbol: string;
 }
 
-function compareByName(first: { name: string }, second: { name: string }): number {
-  return first.name.localeCompare(second.name);
+function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
+  // On Hermes, localeCompare creates a native collator for each comparison.
+  const collator = new Intl.Collator('en');
+  return items.sort((first, second) => collator.compare(first.name, second.name));
 }
 
-/** Returns the countries that have a phone numbering plan, by name. */
+/** Returns undefined for a region that has no phone numbering plan. */
+export function getCallingCode(countryCode: string): string | undefined {
+  return isSupportedCountry(countryCode) ? getCountryCallingCode(countryCode) : undefined;
+}
+
+/** Returns the countries that have a calling code, by name. */
 export function listCountries(): Country[] {
-  const countries = getCountryDataList().flatMap(({ iso2: code, name, native, alias = [] }) =>
-    isSupportedCountry(code)
-      ? { code, name, alternativeNames: [native, ...alias], callingCode: getCountryCallingCode(code) }
-      : [],
-  );
-  return countries.sort(compareByName);
+  const countries = getCountryDataList().flatMap(({ iso2: code, name, native, alias = [] }) => {
+    const callingCode = getCallingCode(code);
+    return callingCode ? { code, name, alternativeNames: [native, ...alias], callingCode } : [];
+  });
+  return sortByName(countries);
 }
 
 /** Returns each country's main currency, by name. ISO 4217 also lists funds and metals, in which nobody is paid. */
 export function listCurrencies(): Currency[] {
   const codes = new Set(getCountryDataList().flatMap((country) => country.currency.slice(0, 1)));
-  return [...codes].map(getCurrency).sort(compareByName);
+  return sortByName([...codes].map(getCurrency));
+}
+
+/** Falls back to USD when the device reports no known region. */
+export function getCountryCurrency(countryCode: string | null): string {
+  return getCountryDataList().find(({ iso2 }) => iso2 === countryCode)?.currency[0] ?? 'USD';
 }

@@ -22,7 +22,7 @@ export function listEducation(profile: Pick<ProfileFields, 'education'>): Educat
   return Object.values(profile.education).sort((first, second) => second.startYear - first.startYear);
 }
 
-function formatMonthAndYear(calendarDate: string): string {
+export function formatMonthAndYear(calendarDate: string): string {
   const { year, month } = getYearAndMonth(calendarDate);
   return `${MONTH_NAMES[month - 1]} ${year}`;
 }

@@ -14,4 +14,5 @@ export * from './matchCandidate';
 export * from './numbers';
 export * from './phoneNumbers';
 export * from './salaryAmounts';
+export * from './setupSteps';
 export * from './skills';

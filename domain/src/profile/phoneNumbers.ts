@@ -15,6 +15,12 @@ export function formatPhoneNumber(e164Number: string): string {
   return parsePhoneNumberFromString(e164Number)?.formatInternational() ?? e164Number;
 }
 
-export function getPhoneCountryCode(internationalNumber: string): string | undefined {
-  return parsePhoneNumberFromString(internationalNumber)?.country;
+/** Leaves out the calling code, unless no country can be derived from it. */
+export function formatNationalPhoneNumber(e164Number: string): string {
+  const phoneNumber = parsePhoneNumberFromString(e164Number);
+  return phoneNumber?.country ? phoneNumber.formatNational() : e164Number;
+}
+
+export function getPhoneCountryCode(e164Number: string): string | undefined {
+  return parsePhoneNumberFromString(e164Number)?.country;
 }

@@ -1,8 +1,12 @@
 import { normalizeName } from '../common';
-import { PROFILE_LIMITS, type ProfileFields, type Skill } from '../records';
+import { PROFILE_LIMITS, skillSchema } from '../records';
+import type { ProfileFields, Skill } from '../records';
 
 export type SkillKind = Skill['kind'];
 export type SkillLevel = Skill['level'];
+export type SkillProficiency = Pick<Skill, 'level' | 'years'>;
+
+export const SKILL_KINDS = skillSchema.shape.kind.options;
 
 export const SKILL_COUNT_LIMITS: Record<SkillKind, number> = {
   primary: PROFILE_LIMITS.primarySkillMaxCount,

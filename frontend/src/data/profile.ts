@@ -26,6 +26,11 @@ export function useProfile(): UseQueryResult<Profile | null> {
   return useResource(profileResource);
 }
 
+/** For screens, which open only once the profile's state is known. A new account has blank fields. */
+export function useProfileFields(): ProfileFields {
+  return useProfile().data ?? BLANK_PROFILE_FIELDS;
+}
+
 /** Every method queues its edit. The first edit of a new account also creates the blank profile. */
 export interface ProfileEditor {
   /** Pass only the changed fields. The entries of a map are merged into the stored ones. */

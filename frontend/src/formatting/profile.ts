@@ -1,17 +1,30 @@
-import { SKILL_LEVEL_LABELS, splitMonthCount } from '@rolelight/domain';
-import type { Skill, SkillKind } from '@rolelight/domain';
+import { formatEducationPeriod, formatExperiencePeriod, SKILL_LEVEL_LABELS } from '@rolelight/domain';
+import type { EducationFields, ExperienceFields, SkillKind, SkillProficiency, WorkMode } from '@rolelight/domain';
+import { WORK_MODE_LABELS } from './jobs';
 import { formatCount } from './text';
 
 export const SKILL_KIND_LABELS: Record<SkillKind, string> = { primary: 'Primary', secondary: 'Secondary' };
 
 /** Returns "Expert · 5 years". */
-export function formatSkillProficiency({ level, years }: Pick<Skill, 'level' | 'years'>): string {
+export function formatSkillProficiency({ level, years }: SkillProficiency): string {
   return `${SKILL_LEVEL_LABELS[level]} · ${formatCount(years, 'year')}`;
 }
 
-/** Returns "5 years 3 months", without a part that is 0. */
-export function formatMonthCount(monthCount: number): string {
-  const { years, months } = splitMonthCount(monthCount);
-  if (years === 0) return formatCount(months, 'month');
-  return months === 0 ? formatCount(years, 'year') : `${formatCount(years, 'year')} ${formatCount(months, 'month')}`;
+export function formatNoticePeriod(dayCount: number): string {
+  return dayCount === 0 ? 'None' : formatCount(dayCount, 'day');
+}
+
+export function formatWorkModes(workModes: WorkMode[]): string {
+  return workModes.map((workMode) => WORK_MODE_LABELS[workMode]).join(', ') || 'Any';
+}
+
+export interface RowDescription {
+  title: string;
+  subtitle: string;
+}
+
+export function describeEntry(entry: ExperienceFields | EducationFields): RowDescription {
+  return 'role' in entry
+    ? { title: entry.role, subtitle: `${entry.company}\n${formatExperiencePeriod(entry)}` }
+    : { title: entry.qualification, subtitle: `${entry.institution}\n${formatEducationPeriod(entry)}` };
 }

@@ -1,6 +1,1 @@
-import type { CoreServices } from '@rolelight/frontend/src/services/core/types';
-import type { DocumentServices } from '@rolelight/frontend/src/services/documents/types';
-
-export function createPhoneDocumentServices(_coreServices: CoreServices): DocumentServices {
-  return {};
-}
+export { createDocumentServices as createPhoneDocumentServices } from '@rolelight/frontend/src/services/documents/createDocumentServices';

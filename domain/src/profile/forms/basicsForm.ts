@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { basicsSchema } from '../basics';
 import type { Basics } from '../basics';
-import { formatPhoneNumber, getPhoneCountryCode, parsePhoneNumber } from '../phoneNumbers';
+import { formatNationalPhoneNumber, getPhoneCountryCode, parsePhoneNumber } from '../phoneNumbers';
 
 export type BasicsFormValues = Basics & { phoneCountryCode: string };
 
 export function buildBasicsFormValues(basics: Basics, defaultCountryCode: string): BasicsFormValues {
   const { fullName, headline, email, phone, city } = basics;
   const phoneCountryCode = getPhoneCountryCode(phone) ?? defaultCountryCode;
-  return { fullName, headline, email, phoneCountryCode, phone: formatPhoneNumber(phone), city };
+  return { fullName, headline, email, phoneCountryCode, phone: formatNationalPhoneNumber(phone), city };
 }
 
 export function createBasicsFormSchema(): z.ZodType<Basics, BasicsFormValues> {

@@ -4,13 +4,28 @@ import type { Skill } from '../../records';
 import { createTextSchema } from '../basics';
 import { parseDecimal } from '../numbers';
 import { canAddSkill, hasSkillNamed, SKILL_COUNT_LIMITS } from '../skills';
+import type { SkillLevel, SkillProficiency } from '../skills';
 
 export type SkillFields = Omit<Skill, 'id'>;
-export type SkillFormValues = Omit<SkillFields, 'years'> & { years: string };
+export type ProficiencyFormValues = { level: SkillLevel; years: string };
+export type SkillFormValues = Pick<Skill, 'name' | 'kind'> & ProficiencyFormValues;
+
+export const DEFAULT_PROFICIENCY: SkillProficiency = { level: 'intermediate', years: 1 };
+
+export const proficiencyFormSchema = z.object({
+  level: skillSchema.shape.level,
+  years: z
+    .string()
+    .transform(parseDecimal)
+    .refine(
+      (years) => years <= PROFILE_LIMITS.skillMaxYears,
+      `Enter a number from 0 to ${PROFILE_LIMITS.skillMaxYears}`,
+    ),
+});
 
 /** A new skill is primary while `skills` has room for one. */
 export function buildNewSkill(name: string, skills: Pick<Skill, 'kind'>[]): SkillFields {
-  return { name, kind: canAddSkill(skills, 'primary') ? 'primary' : 'secondary', level: 'intermediate', years: 1 };
+  return { name, kind: canAddSkill(skills, 'primary') ? 'primary' : 'secondary', ...DEFAULT_PROFICIENCY };
 }
 
 export function buildSkillFormValues({ name, kind, level, years }: SkillFields): SkillFormValues {
@@ -21,19 +36,13 @@ export function buildSkillFormValues({ name, kind, level, years }: SkillFields):
 export function createSkillFormSchema(
   otherSkills: Pick<Skill, 'name' | 'kind'>[],
 ): z.ZodType<SkillFields, SkillFormValues> {
-  const { skillNameMaxLength, skillMaxYears } = PROFILE_LIMITS;
-  return z.object({
-    name: createTextSchema(skillNameMaxLength)
+  return proficiencyFormSchema.extend({
+    name: createTextSchema(PROFILE_LIMITS.skillNameMaxLength)
       .min(1, 'Enter a skill')
       .refine((name) => !hasSkillNamed(otherSkills, name), 'Skill already added'),
     kind: skillSchema.shape.kind.superRefine((kind, context) => {
       if (canAddSkill(otherSkills, kind)) return;
       context.addIssue(`You can have up to ${SKILL_COUNT_LIMITS[kind]} ${kind} skills. Remove one first.`);
     }),
-    level: skillSchema.shape.level,
-    years: z
-      .string()
-      .transform(parseDecimal)
-      .refine((years) => years <= skillMaxYears, `Enter a number from 0 to ${skillMaxYears}`),
   });
 }

@@ -2,7 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import type { Ref } from 'react';
 import { useForm } from 'react-hook-form';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { Control, FieldPath, FieldPathValue, FieldValues } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
 import { z } from 'zod';
 import { useFormDraft } from '../../../data/drafts';
 import type { FormDraft } from '../../../data/queue/edit';
@@ -35,6 +36,17 @@ export interface DraftState {
   discardDraft: () => void;
 }
 
+export type NextKeyProps = Pick<TextInputProps, 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'>;
+
+interface DraftForm<Values extends FieldValues, Output> extends FormHandle {
+  control: Control<Values, unknown, Output>;
+  /** Returns the props that make an input's return key focus the field `name`. */
+  getNextKeyProps: (name: FieldPath<Values>) => NextKeyProps;
+  /** Changes a field as if the candidate had typed `value`. */
+  changeValue: <Name extends FieldPath<Values>>(name: Name, value: FieldPathValue<Values, Name>) => void;
+  draftState: DraftState;
+}
+
 /** A validated form whose typed values survive a restart and a refused write. */
 export function useDraftForm<Values extends FieldValues, Output>({
   ref,
@@ -43,11 +55,10 @@ export function useDraftForm<Values extends FieldValues, Output>({
   savedValues,
   schema,
   save,
-}: DraftFormOptions<Values, Output>): Pick<UseFormReturn<Values, unknown, Output>, 'control' | 'setFocus'> &
-  FormHandle & { draftState: DraftState } {
+}: DraftFormOptions<Values, Output>): DraftForm<Values, Output> {
   const draft = useFormDraft(draftKey, changedFieldsSchema);
   const [restoredFields, setRestoredFields] = useState(draft.draftValues ?? {});
-  const { control, setFocus, handleSubmit, getValues, reset, subscribe } = useForm<Values, unknown, Output>({
+  const { control, setFocus, setValue, handleSubmit, getValues, reset, subscribe } = useForm<Values, unknown, Output>({
     values: savedValues,
     resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(schema),
@@ -59,14 +70,15 @@ export function useDraftForm<Values extends FieldValues, Output>({
   );
   useEffect(() => showFields(restoredFields), [restoredFields]);
 
-  const saveDraft = useEffectEvent(() => draft.saveDraft(pickChangedFields(getValues(), savedValues)));
+  const getChangedFields = (): FieldValues => pickChangedFields(getValues(), savedValues);
+  const saveDraft = useEffectEvent(() => draft.saveDraft(getChangedFields()));
   useEffect(
     () => subscribe({ formState: { values: true }, callback: ({ type }) => type === 'change' && saveDraft() }),
     [subscribe],
   );
 
   const submit = handleSubmit(async (output) => {
-    await save(output, draft.submitDraft(pickChangedFields(getValues(), savedValues)));
+    await save(output, draft.submitDraft(getChangedFields()));
     onSaved();
   }, playErrorHaptic);
   useImperativeHandle(ref, () => ({ submit }));
@@ -76,6 +88,18 @@ export function useDraftForm<Values extends FieldValues, Output>({
     setRestoredFields({});
   }
 
-  const hasRestoredDraft = Object.keys(restoredFields).length > 0;
-  return { control, setFocus, submit, draftState: { hasRestoredDraft, discardDraft } };
+  return {
+    control,
+    submit,
+    getNextKeyProps: (name) => ({
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => setFocus(name),
+    }),
+    changeValue(name, value) {
+      setValue(name, value, { shouldDirty: true, shouldValidate: true });
+      draft.saveDraft(getChangedFields());
+    },
+    draftState: { hasRestoredDraft: Object.keys(restoredFields).length > 0, discardDraft },
+  };
 }

@@ -10,7 +10,7 @@ import type { Skill } from '@rolelight/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
-import { useProfile, useProfileEditor } from '../../../data/profile';
+import { useProfileEditor, useProfileFields } from '../../../data/profile';
 import { SKILL_KIND_LABELS } from '../../../formatting/profile';
 import { FormTextField } from '../../ui/FormTextField';
 import { DraftBanner } from '../forms/DraftBanner';
@@ -18,6 +18,7 @@ import { FormSegmentedField } from '../forms/FormSegmentedField';
 import { useDraftForm } from '../forms/useDraftForm';
 import type { FormProps } from '../forms/useDraftForm';
 import { buildEntryDraftKey } from '../useEntrySheet';
+import { CommonSpellingBanner } from './CommonSpellingBanner';
 
 interface SkillFormProps extends FormProps {
   skill: Skill | undefined;
@@ -33,8 +34,8 @@ export function SkillForm({ skill, initialName, ...formProps }: SkillFormProps):
   const { generateId } = useServices();
   const editor = useProfileEditor();
   const [id] = useState(() => skill?.id ?? generateId());
-  const otherSkills = Object.values(useProfile().data?.skills ?? {}).filter((other) => other.id !== id);
-  const { control, submit, draftState } = useDraftForm({
+  const otherSkills = Object.values(useProfileFields().skills).filter((other) => other.id !== id);
+  const { control, submit, changeValue, draftState } = useDraftForm({
     ...formProps,
     draftKey: buildEntryDraftKey('skills', skill?.id ?? buildNewSkillDraftId(initialName)),
     savedValues: buildSkillFormValues(skill ?? buildNewSkill(initialName, otherSkills)),
@@ -45,6 +46,7 @@ export function SkillForm({ skill, initialName, ...formProps }: SkillFormProps):
     <>
       <DraftBanner {...draftState} />
       <FormTextField control={control} name="name" label="Skill" autoCorrect={false} returnKeyType="done" />
+      <CommonSpellingBanner control={control} onAccept={(name) => changeValue('name', name)} />
       <FormSegmentedField
         control={control}
         name="kind"
