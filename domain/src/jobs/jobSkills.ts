@@ -32,13 +32,13 @@ export interface SkillGain {
   totalScore: number;
 }
 
-/** Returns the score with each missing skill of `job`, the highest first. */
-export function listSkillGains(job: CatalogueJob, candidate: MatchCandidate): SkillGain[] {
+/** Returns the missing skill of `job` that raises its score most, and that score. */
+export function findBestSkillGain(job: CatalogueJob, candidate: MatchCandidate): SkillGain | null {
   const score = calculateMatchScore(candidate, job);
-  return partitionSkills([...job.primarySkills, ...job.secondarySkills], candidate)
-    .missingNames.map((skillName) => ({
-      skillName,
-      totalScore: calculateScoreWithSkill(job, score, normalizeName(skillName)),
-    }))
-    .sort((first, second) => second.totalScore - first.totalScore);
+  const { missingNames } = partitionSkills([...job.primarySkills, ...job.secondarySkills], candidate);
+  const gains = missingNames.map((skillName) => ({
+    skillName,
+    totalScore: calculateScoreWithSkill(job, score, normalizeName(skillName)),
+  }));
+  return gains.sort((first, second) => second.totalScore - first.totalScore)[0] ?? null;
 }

@@ -1,3 +1,72 @@
-export function HomeScreen(): null {
-  return null;
+import { useFocusEffect } from '@react-navigation/native';
+import { MIN_MATCH_SCORE } from '@rolelight/domain';
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { RefreshableContent } from '../../components/jobs/list/RefreshableContent';
+import { JobSearchField } from '../../components/jobs/search/JobSearchField';
+import { JobSearchResults } from '../../components/jobs/search/JobSearchResults';
+import { formatResultCount, useJobSearch } from '../../components/jobs/search/useJobSearch';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { QueryStateView } from '../../components/ui/QueryStateView';
+import { Screen } from '../../components/ui/Screen';
+import { useCatalogue, useRefreshStaleCatalogue } from '../../data/jobs/catalogue';
+import { useIsNewJob, useRecordVisit } from '../../data/jobs/lastVisit';
+import { useHasPrimarySkill, useMatchedJobs } from '../../data/jobs/matches';
+import type { TabScreenProps } from '../../navigation/types';
+
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
+  const catalogueQuery = useCatalogue();
+  const hasPrimarySkill = useHasPrimarySkill();
+  const matchedJobs = useMatchedJobs();
+  const { search, inputProps } = useJobSearch(matchedJobs);
+  const isNewJob = useIsNewJob();
+  useRecordVisit();
+  useFocusEffect(useRefreshStaleCatalogue());
+
+  const newJobCount = useMemo(() => search.results.filter(({ job }) => isNewJob(job)).length, [search, isNewJob]);
+  const subtitle = formatResultCount(search, 'match', 'matches') + (newJobCount > 0 ? ` · ${newJobCount} new` : '');
+  const hasMatches = matchedJobs.length > 0;
+
+  return (
+    <Screen
+      title="Matched jobs"
+      subtitle={hasMatches ? subtitle : undefined}
+      headerRight={
+        <IconButton
+          icon="bookmark-outline"
+          label="Saved and hidden jobs"
+          color="onHeader"
+          onPress={() => navigation.navigate('SavedJobs')}
+        />
+      }
+      headerBottom={hasMatches && <JobSearchField {...inputProps} />}
+      isScrollable={false}
+    >
+      <QueryStateView queries={hasPrimarySkill ? [catalogueQuery] : []} errorTitle="Couldn't load jobs">
+        {() =>
+          hasMatches ? (
+            <JobSearchResults search={search} hasExploreLinks />
+          ) : (
+            <RefreshableContent>
+              <EmptyState
+                illustration="jobs"
+                title="Complete your skills to see matches"
+                message={
+                  hasPrimarySkill
+                    ? `No open job scores ${MIN_MATCH_SCORE} or more for you yet. Each skill you add raises your scores.`
+                    : 'One primary skill is enough to start.'
+                }
+                action={{
+                  label: 'Add skills',
+                  onPress: () => navigation.navigate('EditProfileSection', { section: 'skills' }),
+                }}
+                secondaryAction={{ label: 'Browse all jobs', onPress: () => navigation.navigate('AllJobs') }}
+              />
+            </RefreshableContent>
+          )
+        }
+      </QueryStateView>
+    </Screen>
+  );
 }

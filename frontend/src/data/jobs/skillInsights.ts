@@ -1,0 +1,24 @@
+import { findSkillInsights, groupLiftedJobs, normalizeName } from '@rolelight/domain';
+import type { LiftedJob, SkillInsight } from '@rolelight/domain';
+import { useMemo } from 'react';
+import { useCatalogue } from './catalogue';
+import { useMatchCandidate, useRankedJobs } from './matches';
+
+export function useSkillInsights(): SkillInsight[] {
+  const { data: catalogue } = useCatalogue();
+  const rankedJobs = useRankedJobs();
+  const candidate = useMatchCandidate();
+  return useMemo(
+    () => (catalogue ? findSkillInsights(catalogue, rankedJobs, candidate) : []),
+    [catalogue, rankedJobs, candidate],
+  );
+}
+
+export function useLiftedJobs(skillName: string): LiftedJob[] {
+  const rankedJobs = useRankedJobs();
+  const candidate = useMatchCandidate();
+  return useMemo(
+    () => groupLiftedJobs(rankedJobs, candidate).get(normalizeName(skillName)) ?? [],
+    [rankedJobs, candidate, skillName],
+  );
+}
