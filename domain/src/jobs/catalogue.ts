@@ -40,8 +40,10 @@ export function buildCatalogue(jobs: readonly JobSummary[], companies: readonly 
   const companiesById = new Map(companies.map((company) => [company.id, company]));
   // Jobs then share one string per skill key, which saves memory and hashing.
   const getSkillKey = memoizeFunction(normalizeName);
-  const catalogueJobs = jobs.map((job) => buildCatalogueJob(job, companiesById.get(job.companyId), getSkillKey));
-  return { jobs: catalogueJobs.sort(compareByRecency), companiesById };
+  const catalogueJobs = [...jobs]
+    .sort(compareByRecency)
+    .map((job) => buildCatalogueJob(job, companiesById.get(job.companyId), getSkillKey));
+  return { jobs: catalogueJobs, companiesById };
 }
 
 export const getJobsById = memoizeFunction(

@@ -1,7 +1,6 @@
 import { normalizeName } from '../common';
 import type { CatalogueJob } from './catalogue';
-import { calculateMatchScore, calculateScoreWithSkill } from './matchScore';
-import type { KeyedRequirements, MatchCandidate } from './matchScore';
+import { calculateMatchScore, calculateScoreWithSkill, type MatchCandidate } from './matchScore';
 import { getNameKeys } from './nameKeys';
 
 export interface SkillPartition {
@@ -18,13 +17,6 @@ export function partitionSkills(jobSkillNames: readonly string[], candidate: Mat
     .filter((name, index) => name !== '' && jobKeys.indexOf(normalizeName(name)) === index);
   const isHeld = (name: string): boolean => heldKeys.includes(normalizeName(name));
   return { heldNames: uniqueNames.filter(isHeld), missingNames: uniqueNames.filter((name) => !isHeld(name)) };
-}
-
-/** A skill in both lists of `job` is returned once. */
-export function listMissingSkillKeys(job: KeyedRequirements, heldKeys: ReadonlySet<string>): string[] {
-  return job.primarySkillKeys
-    .concat(job.secondarySkillKeys)
-    .filter((key, index, keys) => !heldKeys.has(key) && keys.indexOf(key) === index);
 }
 
 export interface SkillGain {

@@ -1,4 +1,4 @@
-import type { Catalogue, CatalogueJob } from './catalogue';
+import type { CatalogueJob } from './catalogue';
 import { memoizeFunction } from './memoize';
 import type { ScoredJob } from './ranking';
 
@@ -30,27 +30,34 @@ function buildFieldText(field: string): string {
   return words === text ? ` ${text}` : ` ${text} ${words}`;
 }
 
-function buildSearchIndex(catalogue: Catalogue): ReadonlyMap<CatalogueJob, string> {
-  const getFieldText = memoizeFunction(buildFieldText);
-  return new Map(
-    catalogue.jobs.map((job) => {
-      const fields = [job.title, job.company.name, job.city].concat(job.primarySkillKeys, job.secondarySkillKeys);
-      return [job, fields.map(getFieldText).join('')];
-    }),
-  );
+const getFieldText = memoizeFunction(buildFieldText);
+
+function buildJobText(job: CatalogueJob): string {
+  const fields = [job.title, job.company.name, job.city].concat(job.primarySkillKeys, job.secondarySkillKeys);
+  return fields.map(getFieldText).join('');
 }
 
-/** Built on first use. Call it before the first keystroke to keep that keystroke fast. */
-export const getSearchIndex = memoizeFunction(buildSearchIndex, new WeakMap());
+const getJobText = memoizeFunction(buildJobText, new WeakMap());
+
+/**
+ * Returns the searchable text of each job, in the order of `scoredJobs`: an array is three times faster to scan
+ * than a map. Built on first use, so call it before the first keystroke.
+ */
+export const getSearchTexts = memoizeFunction(
+  (scoredJobs: readonly ScoredJob[]): readonly string[] => scoredJobs.map(({ job }) => getJobText(job)),
+  new WeakMap(),
+);
+
+function buildSubstring(term: string): string {
+  return term.length <= SHORT_TERM_MAX_LENGTH && /^[a-z]/.test(term) ? ` ${term}` : term;
+}
 
 /** Keeps the jobs whose title, company, city or skills contain every term of `searchText` literally. */
-export function searchJobs(catalogue: Catalogue, scoredJobs: ScoredJob[], searchText: string): ScoredJob[] {
-  let results = scoredJobs;
-  for (const term of foldText(searchText).match(/[^\s,]+/g) ?? []) {
-    const searchIndex = getSearchIndex(catalogue);
-    const mustStartWord = term.length <= SHORT_TERM_MAX_LENGTH && /^[a-z]/.test(term);
-    const substring = mustStartWord ? ` ${term}` : term;
-    results = results.filter(({ job }) => searchIndex.get(job)?.includes(substring));
-  }
-  return results;
+export function searchJobs(scoredJobs: ScoredJob[], searchText: string): ScoredJob[] {
+  const terms = foldText(searchText).match(/[^\s,]+/g);
+  if (!terms) return scoredJobs;
+
+  const substrings = terms.map(buildSubstring);
+  const jobTexts = getSearchTexts(scoredJobs);
+  return scoredJobs.filter((_, index) => substrings.every((substring) => jobTexts[index]?.includes(substring)));
 }

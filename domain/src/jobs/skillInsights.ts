@@ -1,11 +1,11 @@
 import { groupItems } from '../common';
 import type { Catalogue } from './catalogue';
-import { listMissingSkillKeys } from './jobSkills';
 import { isLearnableSkill } from './learnableSkills';
 import {
   calculateMaxScoreWithSkill,
   calculateScoreWithSkill,
   GOOD_MATCH_SCORE,
+  type KeyedRequirements,
   type MatchCandidate,
 } from './matchScore';
 import { getNameKeys } from './nameKeys';
@@ -25,6 +25,13 @@ export interface SkillInsight {
   /** The number of open jobs that list the skill. */
   openJobCount: number;
   liftedJobs: LiftedJob[];
+}
+
+/** A skill in both lists of `job` is returned once. */
+function listMissingSkillKeys(job: KeyedRequirements, heldKeys: ReadonlySet<string>): string[] {
+  return job.primarySkillKeys
+    .concat(job.secondarySkillKeys)
+    .filter((key, index, keys) => !heldKeys.has(key) && keys.indexOf(key) === index);
 }
 
 /** Returns the lifted jobs of every missing skill by its key, in the order of `scoredJobs`. */

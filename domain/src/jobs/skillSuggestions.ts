@@ -1,6 +1,5 @@
 import { normalizeName } from '../common';
 import type { Catalogue } from './catalogue';
-import { listMissingSkillKeys } from './jobSkills';
 import { isLearnableSkill } from './learnableSkills';
 import { incrementCount, type NameFrequency } from './nameFrequencies';
 import { getNameKeys } from './nameKeys';
@@ -40,12 +39,15 @@ function findRelatedSkills(catalogue: Catalogue, heldKeys: ReadonlySet<string>):
     const heldCount = job.primarySkillKeys.filter((key) => heldKeys.has(key)).length;
     if (heldCount === 0) continue;
     // Squared, so that jobs close to the whole profile outweigh those that share one common skill with it.
-    listMissingSkillKeys(job, heldKeys).forEach((key) => incrementCount(weightsByKey, key, heldCount ** 2));
+    job.primarySkillKeys
+      .concat(job.secondarySkillKeys)
+      .forEach((key) => incrementCount(weightsByKey, key, heldCount ** 2));
   }
-  const getWeight = (skill: VocabularySkill): number => weightsByKey.get(skill.key) ?? 0;
   return getSkillVocabulary(catalogue)
     .filter((skill) => isLearnableSkill(skill.key))
-    .sort((first, second) => getWeight(second) - getWeight(first) || second.jobCount - first.jobCount);
+    .map((skill) => ({ skill, weight: weightsByKey.get(skill.key) ?? 0 }))
+    .sort((first, second) => second.weight - first.weight)
+    .map(({ skill }) => skill);
 }
 
 /** Completes `text`. For blank text it offers the common spellings of `heldNames`, then related skills. */

@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { MIN_MATCH_SCORE } from '@rolelight/domain';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
@@ -43,30 +43,37 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
       headerBottom={hasMatches && <JobSearchField {...inputProps} />}
       isScrollable={false}
     >
-      <QueryStateView queries={hasPrimarySkill ? [catalogueQuery] : []} errorTitle="Couldn't load jobs">
-        {() =>
-          hasMatches ? (
-            <JobSearchResults search={search} hasExploreLinks />
-          ) : (
-            <RefreshableContent>
-              <EmptyState
-                illustration="jobs"
-                title="Complete your skills to see matches"
-                message={
-                  hasPrimarySkill
-                    ? `No open job scores ${MIN_MATCH_SCORE} or more for you yet. Each skill you add raises your scores.`
-                    : 'One primary skill is enough to start.'
-                }
-                action={{
-                  label: 'Add skills',
-                  onPress: () => navigation.navigate('EditProfileSection', { section: 'skills' }),
-                }}
-                secondaryAction={{ label: 'Browse all jobs', onPress: () => navigation.navigate('AllJobs') }}
-              />
-            </RefreshableContent>
-          )
-        }
-      </QueryStateView>
+      {hasPrimarySkill ? (
+        <QueryStateView queries={[catalogueQuery]} errorTitle="Couldn't load jobs">
+          {() =>
+            hasMatches ? (
+              <JobSearchResults search={search} hasExploreLinks />
+            ) : (
+              <NoMatches message={`No open job scores ${MIN_MATCH_SCORE} or more for you yet.`} />
+            )
+          }
+        </QueryStateView>
+      ) : (
+        <NoMatches message="One primary skill is enough to start." />
+      )}
     </Screen>
+  );
+}
+
+function NoMatches({ message }: { message: string }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <RefreshableContent>
+      <EmptyState
+        illustration="jobs"
+        title="Complete your skills to see matches"
+        message={message}
+        action={{
+          label: 'Add skills',
+          onPress: () => navigation.navigate('EditProfileSection', { section: 'skills' }),
+        }}
+        secondaryAction={{ label: 'Browse all jobs', onPress: () => navigation.navigate('AllJobs') }}
+      />
+    </RefreshableContent>
   );
 }

@@ -16,7 +16,7 @@ export function ExploreLinks({ searchText }: { searchText: string }): ReactEleme
         icon="albums-outline"
         title="All jobs"
         subtitle={`Includes scores below ${MIN_MATCH_SCORE}`}
-        onPress={() => navigation.navigate('AllJobs', { searchText })}
+        onPress={() => navigation.navigate('AllJobs')}
       />
       <LinkTile
         icon="trending-up"

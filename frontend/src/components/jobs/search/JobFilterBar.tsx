@@ -1,4 +1,4 @@
-import { countActiveFilters, EMPTY_JOB_FILTERS } from '@rolelight/domain';
+import { countActiveFilters, EMPTY_JOB_FILTERS, searchJobs } from '@rolelight/domain';
 import type { JobFilters } from '@rolelight/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -80,7 +80,7 @@ interface FilterSheetFooterProps {
 }
 
 function FilterSheetFooter({ search, draftFilters, onReset, onApply }: FilterSheetFooterProps): ReactElement {
-  const resultCount = useFilteredJobs(search.sourceJobs, draftFilters, search.searchText).length;
+  const resultCount = useFilteredJobs(searchJobs(search.sourceJobs, search.searchText), draftFilters).length;
   return (
     <Row wrap>
       <Button variant="secondary" label="Reset" disabled={countActiveFilters(draftFilters) === 0} onPress={onReset} />

@@ -1,4 +1,4 @@
-import { countActiveFilters, EMPTY_JOB_FILTERS } from '@rolelight/domain';
+import { countActiveFilters, EMPTY_JOB_FILTERS, getSearchTexts, searchJobs } from '@rolelight/domain';
 import type { JobFilters, ScoredJob } from '@rolelight/domain';
 import { useEffect, useMemo, useState } from 'react';
 import { useFilteredJobs, useJobFilters } from '../../../data/jobs/jobFilters';
@@ -20,6 +20,7 @@ export interface JobSearch {
 export interface SearchInputProps {
   value: string;
   onChangeText: (text: string) => void;
+  onFocus: () => void;
 }
 
 /** `search` keeps its identity until typing pauses, so a keystroke re-renders no memoized list. */
@@ -30,7 +31,8 @@ export function useJobSearch(
   const [inputText, setInputText] = useState(initialText);
   const [searchText, setSearchText] = useState(initialText);
   const [filters, setFilters] = useJobFilters();
-  const results = useFilteredJobs(sourceJobs, filters, searchText);
+  const filteredJobs = useFilteredJobs(sourceJobs, filters);
+  const results = useMemo(() => searchJobs(filteredJobs, searchText), [filteredJobs, searchText]);
 
   useEffect(() => {
     const timeoutId = setTimeout(() => setSearchText(inputText.trim()), DEBOUNCE_DELAY_MS);
@@ -53,7 +55,9 @@ export function useJobSearch(
     }),
     [sourceJobs, results, searchText, filters, setFilters],
   );
-  return { search, inputProps: { value: inputText, onChangeText: setInputText } };
+  // The texts are built while the keyboard opens, so neither the first card nor the first search waits for them.
+  const onFocus = (): void => void getSearchTexts(filteredJobs);
+  return { search, inputProps: { value: inputText, onChangeText: setInputText, onFocus } };
 }
 
 /** `48 matches`, or `12 of 48 matches` while the search is active. */
