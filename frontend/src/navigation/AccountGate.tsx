@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { IntroVideoProvider } from '../components/introVideo/IntroVideoProvider';
 import { useAccountDeletionState } from '../data/accountDeletion';
 import { useProfile } from '../data/profile';
 import { useQueryLifecycle } from '../data/session/useQueryLifecycle';
@@ -15,6 +16,12 @@ export function AccountGate(): ReactElement {
 
   if (deletionState === 'running') return <LaunchScreen message="Deleting your account…" />;
   if (deletionState === 'interrupted') return <FinishDeletionScreen />;
-  if (profile !== undefined) return <AccountNavigator isSetupFinished={profile?.setupStep === null} />;
+  if (profile !== undefined) {
+    return (
+      <IntroVideoProvider>
+        <AccountNavigator isSetupFinished={profile?.setupStep === null} />
+      </IntroVideoProvider>
+    );
+  }
   return isError ? <ProfileUnavailableScreen onRetry={refetch} /> : <LaunchScreen message="Loading your profile…" />;
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTabBadges } from '../components/interviews/useTabBadges';
 import { NotificationCoordinator } from '../components/notifications/NotificationCoordinator';
+import { useRestoreRoomRoute } from '../data/room/interruptedRoute';
 import { ApplicationsScreen } from '../screens/applications/ApplicationsScreen';
 import { FeedbackSummaryScreen } from '../screens/feedback/FeedbackSummaryScreen';
 import { InterviewsScreen } from '../screens/interviews/InterviewsScreen';
@@ -14,6 +15,7 @@ import type { TabParamList } from './types';
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  useRestoreRoomRoute();
   const badges = useTabBadges();
   return (
     <>

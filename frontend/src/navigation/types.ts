@@ -19,7 +19,7 @@ export type RootStackParamList = {
   ProfileImport: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   JobDetail: { jobId: string };
-  AllJobs: undefined;
+  AllJobs: { searchText: string } | undefined;
   SavedJobs: undefined;
   SkillInsights: undefined;
   SkillJobs: { skillName: string };

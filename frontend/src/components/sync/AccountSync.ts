@@ -1,8 +1,11 @@
 import { useApplications } from '../../data/applications';
 import { useIsOffline } from '../../data/core/useConnection';
+import { useDerivedProfileFieldSync } from '../../data/derivedProfileFields';
 import { useDrafts } from '../../data/drafts';
 import { useFeedback } from '../../data/feedback';
 import { useInterviews, useSlots } from '../../data/interviews';
+import { useCatalogue } from '../../data/jobs/catalogue';
+import { useJobMarks } from '../../data/jobs/jobMarks';
 import { useNotes } from '../../data/notes';
 import { useSalary } from '../../data/salary';
 import { useServerClock } from '../../data/serverClock';
@@ -10,6 +13,8 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 
 /** Follows all of the account's data, so that screens open at once and offline even before their first visit. */
 export function AccountSync(): null {
+  useCatalogue();
+  useJobMarks();
   useApplications();
   useSlots();
   useInterviews();
@@ -18,6 +23,7 @@ export function AccountSync(): null {
   useDrafts();
   useNotes();
   useServerClock();
+  useDerivedProfileFieldSync();
   useAnnouncement(useIsOffline() ? 'Offline' : undefined);
   return null;
 }

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { useAccount } from '../../contexts/AccountContext';
 import { useSession } from '../../contexts/SessionContext';
+import { hasVideoDraft } from '../../data/introVideo/draftStore';
 import { usePendingEditCount } from '../../data/queue/useEditQueue';
 import { formatCount } from '../../formatting/text';
 import { Banner } from '../ui/Banner';
@@ -12,7 +14,8 @@ interface SignOutSheetProps {
 
 export function SignOutSheet({ isVisible, onClose }: SignOutSheetProps): ReactElement {
   const { signOut } = useSession();
-  const pendingEditCount = usePendingEditCount();
+  const { storage } = useAccount();
+  const pendingEditCount = usePendingEditCount() + (hasVideoDraft(storage) ? 1 : 0);
   const hasPendingEdits = pendingEditCount > 0;
   return (
     <ConfirmSheet

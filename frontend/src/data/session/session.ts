@@ -2,6 +2,7 @@ import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 import type { Services } from '../../services/types';
+import { deleteIntroVideoFiles } from '../introVideo/draftFiles';
 import { clearNotifications } from '../notifications/syncNotifications';
 import { QUEUE_STORAGE_KEY } from '../queue/editQueue';
 import { closeAccount, openAccount } from './account';
@@ -44,6 +45,8 @@ export function createSession(services: Services): Session {
       storage.removeItem(LAST_UID_KEY),
       account.storage.remove(account.storage.listKeys().filter((key) => !retainedKeys.includes(key))),
       clearNotifications(services, account.uid),
+      deleteIntroVideoFiles(services.videoFiles, account.uid),
+      services.documents.deleteTemporaryFiles(),
     ];
     await Promise.all(removals.map((removal) => removal.catch(crashReporter.reportError)));
   }
@@ -71,6 +74,8 @@ export function createSession(services: Services): Session {
 
     start() {
       void enqueueTransition(restoreLastAccount);
+      // A killed app can leave an imported or exported file behind.
+      void services.documents.deleteTemporaryFiles();
       const unsubscribe = onAuthStateChanged(firebase.auth, (user) => {
         void enqueueTransition(() => handleAuthChange(user?.uid));
       });

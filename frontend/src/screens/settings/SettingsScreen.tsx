@@ -1,4 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { NotificationSettingsCard } from '../../components/notifications/NotificationSettingsCard';
+import { DownloadDataRow } from '../../components/resume/DownloadDataRow';
 import { SignOutSheet } from '../../components/sync/SignOutSheet';
 import { Card } from '../../components/ui/Card';
 import { Divider } from '../../components/ui/Divider';
@@ -7,15 +9,29 @@ import { Screen } from '../../components/ui/Screen';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { Text } from '../../components/ui/Text';
 import { useServices } from '../../contexts/ServicesContext';
+import { useProfile } from '../../data/profile';
 import { useSignInEmail } from '../../data/session/auth';
 import type { StackScreenProps } from '../../navigation/types';
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactElement {
   const { appInfo } = useServices();
+  const isSetupFinished = useProfile().data?.setupStep === null;
   const email = useSignInEmail();
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
   return (
     <Screen title="Settings" onBack={navigation.goBack}>
+      <NotificationSettingsCard />
+      {isSetupFinished && (
+        <Card>
+          <SectionLabel>Interviews</SectionLabel>
+          <ListRow
+            icon="videocam-outline"
+            title="Test my setup"
+            subtitle="Check your camera and microphone"
+            onPress={() => navigation.navigate('DeviceCheck')}
+          />
+        </Card>
+      )}
       <Card>
         <SectionLabel>Privacy</SectionLabel>
         <ListRow
@@ -29,6 +45,8 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
           title="What we keep about you"
           onPress={() => navigation.navigate('DataPolicy')}
         />
+        <Divider />
+        <DownloadDataRow />
       </Card>
       <Card>
         <SectionLabel>Account</SectionLabel>
