@@ -46,7 +46,7 @@ export interface ImportedDate {
 }
 
 function getLayoutSymbol(token: string): string {
-  if (/^\d{4}$/.test(token)) return 'Y';
+  if (/^[12]\d{3}$/.test(token)) return 'Y';
   if (/^\d{1,2}$/.test(token)) return 'n';
   return /^\d+$/.test(token) ? '?' : 'M';
 }

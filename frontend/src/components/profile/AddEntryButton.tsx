@@ -16,7 +16,7 @@ export function AddEntryButton({
   maxEntryCount,
   hasUnsavedEntry,
 }: AddEntryButtonProps): ReactElement {
-  if (entryCount >= maxEntryCount) {
+  if (entryCount >= maxEntryCount && !hasUnsavedEntry) {
     return <Banner message={`You can list up to ${maxEntryCount}. Remove one to add another.`} />;
   }
   return (

@@ -14,7 +14,7 @@ export function PendingChangeTag({ keys, isPending = false }: PendingChangeTagPr
   if (!useIsProfileChangePending(keys) && !isPending) return null;
   return (
     <Row>
-      <Tag tone="warning" icon="time-outline" label="Waiting" aria-label="Waiting to be sent" />
+      <Tag tone="warning" icon="cloud-upload-outline" label="Waiting" aria-label="Waiting to send" />
     </Row>
   );
 }

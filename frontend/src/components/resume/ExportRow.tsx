@@ -11,7 +11,8 @@ interface ExportRowProps {
   icon: IconName;
   title: string;
   subtitle: string;
-  exportFile: () => Promise<void>;
+  /** Without it the row is disabled. */
+  exportFile: (() => Promise<void>) | undefined;
 }
 
 export function ExportRow({ exportFile, ...rowProps }: ExportRowProps): ReactElement {
@@ -26,12 +27,13 @@ export function ExportRow({ exportFile, ...rowProps }: ExportRowProps): ReactEle
       showToast({ tone: 'danger', message: "Couldn't create the file. Check your free storage and try again." });
     },
   });
+  const isDisabled = isPending || !exportFile;
   return (
     <ListRow
       {...rowProps}
       trailing={isPending && <ActivityIndicator aria-label="Creating the file" color={colors.accent} />}
-      accessoryIcon={isPending ? null : 'share-outline'}
-      disabled={isPending}
+      accessoryIcon={isDisabled ? null : 'share-outline'}
+      disabled={isDisabled}
       onPress={startExport}
     />
   );
