@@ -2,9 +2,9 @@ import { App } from '@rolelight/frontend/src/App';
 import { fontSources } from '@rolelight/frontend/src/theme/fontSources';
 import { loadAsync } from 'expo-font';
 import { lazy, Suspense, use, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { devOptions } from './devOptions';
 import { loadServices } from './loadServices';
+import { DevPanel } from './panel/DevPanel';
 
 const InterviewerPage = lazy(async () => ({
   default: (await import('./interviewer/InterviewerPage')).InterviewerPage,
@@ -16,11 +16,7 @@ const startup = Promise.all([loadServices(), loadAsync(fontSources)]);
 function DevApp(): ReactElement {
   const [services] = use(startup);
   if (devOptions.page === 'interviewer') return <InterviewerPage services={services} />;
-  return (
-    <View style={{ flex: 1 }}>
-      <App services={services} />
-    </View>
-  );
+  return <App services={services}>{devOptions.devPanel === 'visible' && <DevPanel />}</App>;
 }
 
 export function DevRoot(): ReactElement {
