@@ -30,6 +30,7 @@ export function useSheetMotion(isVisible: boolean, onClose: () => void): SheetMo
   }, [isVisible, openFraction]);
 
   const dragGesture = Gesture.Pan()
+    .withTestId('sheet-drag')
     .activeOffsetY(DRAG_START_DISTANCE)
     .onUpdate(({ translationY }) => {
       dragDistance.set(Math.max(translationY, 0));

@@ -1,0 +1,185 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { loadAsync } from 'expo-font';
+import { AccessibilityInfo, Modal, Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { Button } from '../src/components/ui/Button';
+import { ErrorBoundary } from '../src/components/ui/ErrorBoundary';
+import { QueryStateView } from '../src/components/ui/QueryStateView';
+import { Sheet } from '../src/components/ui/Sheet';
+import { Text } from '../src/components/ui/Text';
+import { useToast } from '../src/components/ui/ToastProvider';
+import { UiProviders } from '../src/components/ui/UiProviders';
+import { ServicesContext } from '../src/contexts/ServicesContext';
+import { OfflineError } from '../src/data/core/connection';
+import { fontSources } from '../src/theme/fontSources';
+
+function renderWithProviders(element) {
+  render(element, { wrapper: UiProviders });
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+beforeAll(() => loadAsync(fontSources));
+
+describe('Sheet', () => {
+  const onClose = jest.fn();
+
+  beforeEach(() => {
+    onClose.mockClear();
+    renderWithProviders(<Sheet isVisible title="Filters" onClose={onClose} />);
+  });
+
+  function sendSystemBackEvent() {
+    if (Platform.OS === 'android') fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+    else fireEvent(screen.getByText('Filters'), 'accessibilityEscape');
+  }
+
+  function dragSheetDown(translationY) {
+    fireGestureHandler(getByGestureTestId('sheet-drag'), [{ translationY: 0 }, { translationY, velocityY: 0 }]);
+  }
+
+  it.each([
+    ['the close button', () => pressButton('Close')],
+    ['the backdrop', () => fireEvent.press(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }))],
+    ["the system's back event", sendSystemBackEvent],
+    ['a swipe down', () => dragSheetDown(120)],
+  ])('calls onClose for %s', async (_description, requestClose) => {
+    requestClose();
+
+    await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+  });
+
+  it('keeps its last content during the exit animation', () => {
+    screen.rerender(<Sheet isVisible={false} title="" onClose={onClose} />);
+
+    expect(screen.getByText('Filters', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('unmounts its content after the exit animation', async () => {
+    screen.rerender(<Sheet isVisible={false} title="Filters" onClose={onClose} />);
+
+    await waitFor(() => expect(screen.queryAllByText('Filters', { includeHiddenElements: true }).length).toBe(0));
+  });
+});
+
+describe('toasts', () => {
+  function HideButton({ onUndo = jest.fn() }) {
+    const { showToast } = useToast();
+    return (
+      <Button
+        label="Hide"
+        onPress={() => showToast({ message: 'Job hidden', action: { label: 'Undo', onPress: onUndo } })}
+      />
+    );
+  }
+
+  it('runs the action', () => {
+    const onUndo = jest.fn();
+    renderWithProviders(<HideButton onUndo={onUndo} />);
+    pressButton('Hide');
+
+    pressButton('Undo');
+
+    expect(onUndo).toHaveBeenCalledTimes(1);
+  });
+
+  it('announces each toast, also one with a repeated message', () => {
+    const announceMessage = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    renderWithProviders(<HideButton />);
+
+    pressButton('Hide');
+    pressButton('Hide');
+
+    expect(announceMessage.mock.calls).toEqual([['Job hidden'], ['Job hidden']]);
+  });
+
+  it('appears once while a sheet is open', () => {
+    renderWithProviders(
+      <Sheet isVisible title="Options" onClose={jest.fn()}>
+        <HideButton />
+      </Sheet>,
+    );
+
+    pressButton('Hide');
+
+    expect(screen.getAllByText('Job hidden')).toHaveLength(1);
+  });
+});
+
+describe('QueryStateView', () => {
+  function buildQuery({ data, error = null }) {
+    return { data, error, isError: error !== null, refetch: jest.fn() };
+  }
+
+  function renderQueries(...queries) {
+    renderWithProviders(
+      <QueryStateView queries={queries}>{(...values) => <Text>{values.join(' and ')}</Text>}</QueryStateView>,
+    );
+  }
+
+  it('shows the data of a query whose refresh failed', () => {
+    renderQueries(buildQuery({ data: 'profile' }), buildQuery({ data: 'jobs', error: new Error('refresh failed') }));
+
+    expect(screen.getByText('profile and jobs')).toBeOnTheScreen();
+  });
+
+  it('shows the skeleton until every query has data', () => {
+    renderQueries(buildQuery({ data: 'profile' }), buildQuery({}));
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('refetches a failed query on Retry', () => {
+    const failedQuery = buildQuery({ error: new Error('read failed') });
+    renderQueries(buildQuery({}), failedQuery);
+
+    pressButton('Retry');
+
+    expect(failedQuery.refetch).toHaveBeenCalledTimes(1);
+  });
+
+  it('names a missing connection as the cause', () => {
+    renderQueries(buildQuery({ error: new OfflineError('jobs') }));
+
+    expect(screen.getByRole('heading', { name: 'No connection' })).toBeOnTheScreen();
+  });
+});
+
+describe('ErrorBoundary', () => {
+  const renderContent = jest.fn();
+  const reportError = jest.fn();
+
+  function Content() {
+    return renderContent();
+  }
+
+  beforeEach(() => {
+    // React logs every error that a boundary catches.
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    renderContent.mockImplementation(() => {
+      throw new Error('render failed');
+    });
+    renderWithProviders(
+      <ServicesContext value={{ crashReporter: { reportError } }}>
+        <ErrorBoundary>
+          <Content />
+        </ErrorBoundary>
+      </ServicesContext>,
+    );
+    consoleError.mockRestore();
+  });
+
+  it('reports the error', () => {
+    expect(reportError).toHaveBeenLastCalledWith(new Error('render failed'));
+  });
+
+  it('mounts its children again on request', () => {
+    renderContent.mockImplementation(() => <Text>Matched jobs</Text>);
+
+    pressButton('Back to start');
+
+    expect(screen.getByText('Matched jobs')).toBeOnTheScreen();
+  });
+});
