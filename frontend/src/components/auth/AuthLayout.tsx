@@ -9,7 +9,7 @@ import { LogoMark } from '../ui/LogoMark';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
-/** The brand area takes the height that the form does not need, so the form fits on a small phone. */
+/** On the first screen, the brand area takes the height that the form does not need. */
 const FORM_HEIGHT = 516;
 const DISPLAY_TEXT_MIN_WIDTH = 360;
 /** Keeps the submit button visible under the last field while the keyboard is open. */
@@ -39,7 +39,7 @@ export function AuthLayout({ tagline, title, onBack, children }: AuthLayoutProps
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <View style={[styles.brand, { minHeight: Math.max(height - insets.top - FORM_HEIGHT, 0) }]}>
+        <View style={[styles.brand, !onBack && { minHeight: Math.max(height - insets.top - FORM_HEIGHT, 0) }]}>
           {onBack && (
             <IconButton
               icon="chevron-back"

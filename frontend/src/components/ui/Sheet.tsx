@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { motionDurationsMs } from '../../theme';
 import { SheetPanel, type SheetProps } from './sheet/SheetPanel';
 import { SheetWindow } from './sheet/SheetWindow';
@@ -12,9 +13,10 @@ export function Sheet(props: SheetProps): ReactElement | null {
   if (isVisible && visibleProps !== props) setVisibleProps(props);
   const isClosing = !isVisible && visibleProps !== null;
 
+  // Otherwise the keyboard stays open for an input that the sheet covers, or for one that leaves with the sheet.
   useLayoutEffect(() => {
-    if (isClosing) Keyboard.dismiss();
-  }, [isClosing]);
+    if ((isVisible || isClosing) && KeyboardController.isVisible()) Keyboard.dismiss();
+  }, [isVisible, isClosing]);
 
   useEffect(() => {
     if (!isClosing) return undefined;

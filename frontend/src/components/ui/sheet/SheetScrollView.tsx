@@ -1,5 +1,6 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { spacing } from '../../../theme';
 
 /** Leaves room for the error or hint under the focused input. */
@@ -11,7 +12,7 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
   const contentRef = useRef<View>(null);
 
   function revealFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (!contentRef.current || !Keyboard.isVisible()) return;
+    if (!contentRef.current || !KeyboardController.isVisible()) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const offset = Math.min(top, top + height + FOCUSED_INPUT_MARGIN - layout.height);
       scrollViewRef.current?.scrollTo({ y: Math.max(offset, 0), animated: false });
