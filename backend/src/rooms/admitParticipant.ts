@@ -1,5 +1,4 @@
 import {
-  applicationSchema,
   getJoinWindow,
   getJoinWindowState,
   getParticipantsPath,
@@ -7,7 +6,6 @@ import {
   isInterviewPending,
   MAX_INTERVIEWER_COUNT,
   roomParticipantSchema,
-  slotSchema,
   type Interview,
   type RoomParticipant,
 } from '@rolelight/domain';
@@ -34,26 +32,29 @@ function getRole(interview: Interview, { uid, companyId }: AdmissionRequest): Ro
   return interview.companyId === companyId ? 'interviewer' : null;
 }
 
-/** Reads the slot and application too, because the trigger that cancels an interview runs after they change. */
-async function assertStillScheduled(
+/**
+ * Locks the interview and returns its current state. The slot and application are checked too, because the trigger
+ * that cancels an interview runs only after they change.
+ */
+async function lockScheduledInterview(
   firestore: Firestore,
   transaction: Transaction,
-  interview: Interview,
-): Promise<void> {
-  const { id, status, slotId, applicationId } = interview;
-  if (!isInterviewPending(interview) || !slotId || !applicationId) {
-    throw createRefusal('failed-precondition', 'interview-ended', `interview ${id} has status ${status}`);
+  { id, slotId, applicationId }: Interview,
+): Promise<Interview> {
+  const paths = [`interviews/${id}`, `slots/${slotId}`, `applications/${applicationId}`];
+  const snapshots = await transaction.getAll(...paths.map((path) => firestore.doc(path)));
+  const [interviewStatus, slotStatus, applicationStatus] = snapshots.map((snapshot) => String(snapshot.get('status')));
+  const interview = snapshots[0] && parseDocument(snapshots[0], interviewSchema);
+  if (
+    interview &&
+    isInterviewPending(interview) &&
+    slotStatus === 'accepted' &&
+    applicationStatus === 'interview_scheduled'
+  ) {
+    return interview;
   }
-  const [slotSnapshot, applicationSnapshot] = await Promise.all([
-    transaction.get(firestore.collection('slots').doc(slotId)),
-    transaction.get(firestore.collection('applications').doc(applicationId)),
-  ]);
-  const slotStatus = parseDocument(slotSnapshot, slotSchema)?.status;
-  const applicationStatus = parseDocument(applicationSnapshot, applicationSchema)?.status;
-  if (slotStatus !== 'accepted' || applicationStatus !== 'interview_scheduled') {
-    const message = `interview ${id} has slot status ${slotStatus} and application status ${applicationStatus}`;
-    throw createRefusal('failed-precondition', 'interview-ended', message);
-  }
+  const message = `interview ${id} is ${interviewStatus}, its slot ${slotStatus} and its application ${applicationStatus}`;
+  throw createRefusal('failed-precondition', 'interview-ended', message);
 }
 
 function assertJoinWindowOpen(interview: Interview, now: number): void {
@@ -71,23 +72,24 @@ function assertInterviewerCapacity(participants: RoomParticipant[], uid: string)
 }
 
 /** Writes the participant record that the security rules require, with a new `sessionId`. */
-export function admitParticipant(firestore: Firestore, request: AdmissionRequest, now: number): Promise<Admission> {
+export async function admitParticipant(
+  firestore: Firestore,
+  request: AdmissionRequest,
+  now: number,
+): Promise<Admission> {
   const { interviewId, uid, displayName } = request;
   const interviewReference = firestore.collection('interviews').doc(interviewId);
+  const interview = parseDocument(await interviewReference.get(), interviewSchema);
+  const role = interview && getRole(interview, request);
+  if (!interview || !role) {
+    throw createRefusal('not-found', 'interview-not-found', `user ${uid} has no interview ${interviewId}`);
+  }
+  assertJoinWindowOpen(interview, now);
+  const participantCollection = firestore.collection(getParticipantsPath(interview.roomName));
 
   return firestore.runTransaction(async (transaction) => {
-    const interview = parseDocument(await transaction.get(interviewReference), interviewSchema);
-    const role = interview && getRole(interview, request);
-    if (!interview || !role) {
-      throw createRefusal('not-found', 'interview-not-found', `user ${uid} has no interview ${interviewId}`);
-    }
-    const participantCollection = firestore.collection(getParticipantsPath(interview.roomName));
-    const [participantsSnapshot] = await Promise.all([
-      transaction.get(participantCollection),
-      assertStillScheduled(firestore, transaction, interview),
-    ]);
-    const participants = parseDocuments(participantsSnapshot, roomParticipantSchema);
-    assertJoinWindowOpen(interview, now);
+    const { startedAt } = await lockScheduledInterview(firestore, transaction, interview);
+    const participants = parseDocuments(await participantCollection.get(), roomParticipantSchema);
     if (role === 'interviewer') assertInterviewerCapacity(participants, uid);
 
     const sessionId = randomUUID();
@@ -104,9 +106,8 @@ export function admitParticipant(firestore: Firestore, request: AdmissionRequest
       isCameraOn: false,
       isAudioOnly: false,
     });
-    if (interview.status === 'scheduled') {
-      transaction.update(interviewReference, { status: 'live', startedAt: Timestamp.fromMillis(now) });
-    }
+    // Written on every admission, which serialises them and so protects the capacity check.
+    transaction.update(interviewReference, { status: 'live', startedAt: Timestamp.fromMillis(startedAt ?? now) });
     return { roomName: interview.roomName, sessionId, expiresAt };
   });
 }

@@ -24,7 +24,7 @@ export function CallBanner({ room, state }: { room: VideoRoom; state: VideoRoomS
   }
   if (localMedia.isAudioOnly) {
     const action = { label: 'Turn video back on', onPress: () => room.setAudioOnly(false) };
-    return <Banner isAnnounced icon="headset" message="Audio only. Video is paused both ways." action={action} />;
+    return <Banner isAnnounced icon="headset" message="Audio only: all video is paused" action={action} />;
   }
   if (isConnectionWeak) {
     const action = { label: 'Switch to audio only', onPress: () => room.setAudioOnly(true) };

@@ -11,7 +11,7 @@ const CONTENT_BY_REASON = {
   timeout: {
     illustration: 'offline',
     title: 'Connection lost — rejoin',
-    message: 'The interview is still open. You rejoin with your microphone and camera as you left them.',
+    message: 'The interview is still open. Your microphone and camera stay as you set them.',
   },
   replaced: {
     illustration: 'video',

@@ -1,15 +1,14 @@
-import { getJoinWindow } from '@rolelight/domain';
 import type { ReactElement } from 'react';
 import { DeviceCheckPanel } from '../../components/room/DeviceCheckPanel';
 import { JoinFailureBanner } from '../../components/room/JoinFailureBanner';
+import { useJoinCountdownLabel } from '../../components/room/useJoinCountdownLabel';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
+import { SectionLabel } from '../../components/ui/SectionLabel';
 import { useIsOffline } from '../../data/core/useConnection';
-import { useTickingValue } from '../../data/core/useTickingValue';
 import type { JoinAction } from '../../data/room/useJoinRoom';
 import type { RoomHandle } from '../../data/room/useVideoRoom';
-import { useServerClock } from '../../data/serverClock';
-import { formatCountdown } from '../../formatting/dates';
+import { formatTimeRange } from '../../formatting/dates';
 import type { RoomViewProps } from './types';
 
 interface PreJoinViewProps extends RoomViewProps {
@@ -18,18 +17,14 @@ interface PreJoinViewProps extends RoomViewProps {
 }
 
 function JoinNowButton({ interview, roomHandle, joinAction }: PreJoinViewProps): ReactElement {
-  const getServerTime = useServerClock();
   const isOffline = useIsOffline();
-  const countdown = useTickingValue(() => {
-    const remainingMs = getJoinWindow(interview).opensAt - getServerTime();
-    return remainingMs > 0 && formatCountdown(remainingMs);
-  });
+  const countdownLabel = useJoinCountdownLabel(interview);
   const { hasMicrophone, isCameraOn } = roomHandle.state.localMedia;
   const joinLabel = hasMicrophone && !isCameraOn ? 'Join without camera' : 'Join now';
   return (
     <Button
-      label={countdown ? `Join opens in ${countdown}` : joinLabel}
-      disabled={Boolean(countdown) || !hasMicrophone || isOffline}
+      label={countdownLabel || joinLabel}
+      disabled={countdownLabel !== '' || !hasMicrophone || isOffline}
       isLoading={joinAction.isJoining}
       onPress={joinAction.join}
     />
@@ -46,6 +41,7 @@ export function PreJoinView(props: PreJoinViewProps): ReactElement {
   );
   return (
     <Screen title={companyName} subtitle={jobTitle} onBack={onExit} footer={footer}>
+      <SectionLabel detail={formatTimeRange(interview)}>Before you join</SectionLabel>
       <DeviceCheckPanel roomHandle={roomHandle} interviewId={interview.id} />
     </Screen>
   );

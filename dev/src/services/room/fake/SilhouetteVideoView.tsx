@@ -12,9 +12,9 @@ export function SilhouetteVideoView({ stream }: CallVideoViewProps): ReactElemen
   const { backdrop, figure } = isLocalFakeStream(stream) ? LOCAL_COLORS : REMOTE_COLORS;
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}>
-      <Svg width="100%" height="100%" viewBox="0 0 100 130" preserveAspectRatio="xMidYMax meet">
-        <Circle cx={50} cy={47} r={22} fill={figure} />
-        <Ellipse cx={50} cy={130} rx={54} ry={55} fill={figure} />
+      <Svg width="100%" height="100%" viewBox="-100 0 300 170" preserveAspectRatio="xMidYMax slice">
+        <Circle cx={50} cy={66} r={20} fill={figure} />
+        <Ellipse cx={50} cy={165} rx={62} ry={73} fill={figure} />
       </Svg>
     </View>
   );
