@@ -1,38 +1,35 @@
-import type { Firestore, QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { endInterview } from '../interviews/endInterview';
 import { processConcurrently } from '../shared/processConcurrently';
 import { redactPersonalData, type PersonalData } from './redaction/redactPersonalData';
 
-function redactField(
-  transaction: Transaction,
-  snapshot: QueryDocumentSnapshot,
-  field: string,
+// One batch, because a retry finds the feedback only through the `profileId` that this clears.
+async function anonymizeInterview(
+  firestore: Firestore,
+  interviewId: string,
   personalData: PersonalData,
-): void {
-  const text: unknown = snapshot.get(field);
-  if (typeof text === 'string') transaction.update(snapshot.ref, { [field]: redactPersonalData(text, personalData) });
-}
+): Promise<void> {
+  const batch = firestore.batch();
 
-// One transaction, because a retry finds the feedback only through the `profileId` that this clears.
-function anonymizeInterview(firestore: Firestore, interviewId: string, personalData: PersonalData): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
-    const feedback = await transaction.get(firestore.collection('feedback').where('interviewId', '==', interviewId));
-    const scoreGroups = await Promise.all(
-      feedback.docs.map(({ id }) =>
-        transaction.get(firestore.collection('criterionScores').where('feedbackId', '==', id)),
-      ),
-    );
+  function redactField(snapshot: QueryDocumentSnapshot, fieldName: string): void {
+    const text: unknown = snapshot.get(fieldName);
+    if (typeof text !== 'string') return;
+    const fields = { [fieldName]: redactPersonalData(text, personalData) };
+    batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime });
+  }
 
-    for (const snapshot of feedback.docs) redactField(transaction, snapshot, 'comments', personalData);
-    for (const snapshot of scoreGroups.flatMap(({ docs }) => docs)) {
-      redactField(transaction, snapshot, 'note', personalData);
-    }
-    transaction.update(firestore.collection('interviews').doc(interviewId), {
-      profileId: null,
-      applicationId: null,
-      slotId: null,
-    });
+  const feedback = await firestore.collection('feedback').where('interviewId', '==', interviewId).get();
+  for (const feedbackSnapshot of feedback.docs) {
+    redactField(feedbackSnapshot, 'comments');
+    const scores = await firestore.collection('criterionScores').where('feedbackId', '==', feedbackSnapshot.id).get();
+    for (const scoreSnapshot of scores.docs) redactField(scoreSnapshot, 'note');
+  }
+  batch.update(firestore.collection('interviews').doc(interviewId), {
+    profileId: null,
+    applicationId: null,
+    slotId: null,
   });
+  await batch.commit();
 }
 
 /** Ends the interviews of `uid`, removes their rooms, and redacts their feedback, drafts included. */

@@ -2,11 +2,14 @@ import { DELETION_MARKER_TTL_MS, splitIntoChunks } from '@rolelight/domain';
 import type { Auth } from 'firebase-admin/auth';
 import { Timestamp, type Firestore, type Query } from 'firebase-admin/firestore';
 import { deleteAccountMedia } from '../media/deleteAccountMedia';
+import { ignoreErrorCode } from '../shared/ignoreErrorCode';
 import { processConcurrently } from '../shared/processConcurrently';
 import { anonymizeInterviews } from './anonymizeInterviews';
 
 const IN_FILTER_MAX_VALUES = 30;
 const DELETE_BATCH_SIZE = 400;
+// A call repeated after a lost response finds the Auth user already deleted.
+const USER_NOT_FOUND_CODE = 'auth/user-not-found';
 
 export interface DeletionContext {
   firestore: Firestore;
@@ -22,12 +25,6 @@ async function deleteQueryResults(query: Query): Promise<void> {
     for (const { ref } of chunk) batch.delete(ref);
     await batch.commit();
   }
-}
-
-/** A call repeated after a lost response finds the Auth user already deleted. */
-function ignoreMissingUser(error: unknown): undefined {
-  if (error instanceof Error && 'code' in error && error.code === 'auth/user-not-found') return undefined;
-  throw error;
 }
 
 async function writeDeletionMarker({ firestore, uid }: DeletionContext): Promise<void> {
@@ -46,7 +43,7 @@ async function deleteApplications({ firestore, uid }: DeletionContext): Promise<
 
 async function anonymizeRetainedRecords({ firestore, auth, uid, now }: DeletionContext): Promise<void> {
   const profile = await firestore.collection('profiles').doc(uid).get();
-  const user = await auth.getUser(uid).catch(ignoreMissingUser);
+  const user = await ignoreErrorCode(auth.getUser(uid), USER_NOT_FOUND_CODE);
   // Not parsed with profileSchema: one malformed skill must not prevent the redaction.
   const personalData = {
     fullName: profile.get('fullName') ?? '',
@@ -72,7 +69,7 @@ async function scheduleMarkerExpiry({ firestore, uid, now }: DeletionContext): P
 }
 
 async function deleteAuthUser({ auth, uid }: DeletionContext): Promise<void> {
-  await auth.deleteUser(uid).catch(ignoreMissingUser);
+  await ignoreErrorCode(auth.deleteUser(uid), USER_NOT_FOUND_CODE);
 }
 
 /**

@@ -1,12 +1,13 @@
 import { applicationSchema, isApplicationActive } from '@rolelight/domain';
-import type { Firestore, Query, QuerySnapshot } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import { parseDocuments } from '../shared/records';
 
-function queryApplications(firestore: Firestore, profileId: string, companyId: string): Query {
-  return firestore.collection('applications').where('profileId', '==', profileId).where('companyId', '==', companyId);
-}
-
-function getActiveApplicationIds(applications: QuerySnapshot): string[] {
+async function listActiveApplicationIds(firestore: Firestore, profileId: string, companyId: string): Promise<string[]> {
+  const applications = await firestore
+    .collection('applications')
+    .where('profileId', '==', profileId)
+    .where('companyId', '==', companyId)
+    .get();
   return parseDocuments(applications, applicationSchema)
     .filter(isApplicationActive)
     .map(({ id }) => id);
@@ -17,19 +18,19 @@ export async function hasActiveApplication(
   profileId: string,
   companyId: string,
 ): Promise<boolean> {
-  return getActiveApplicationIds(await queryApplications(firestore, profileId, companyId).get()).length > 0;
+  return (await listActiveApplicationIds(firestore, profileId, companyId)).length > 0;
 }
 
 /** Points the company's grant at an active application, or deletes it when there is none. */
 export function syncAccessGrant(firestore: Firestore, profileId: string, companyId: string): Promise<void> {
-  const grantReference = firestore.doc(`profiles/${profileId}/accessGrants/${companyId}`);
   return firestore.runTransaction(async (transaction) => {
-    const applications = await transaction.get(queryApplications(firestore, profileId, companyId));
-    const [applicationId] = getActiveApplicationIds(applications);
+    // Applying also writes the grant, so this lock keeps a new application from being missed.
+    const grant = await transaction.get(firestore.doc(`profiles/${profileId}/accessGrants/${companyId}`));
+    const [applicationId] = await listActiveApplicationIds(firestore, profileId, companyId);
     if (applicationId) {
-      transaction.set(grantReference, { applicationId });
+      transaction.set(grant.ref, { applicationId });
     } else {
-      transaction.delete(grantReference);
+      transaction.delete(grant.ref);
     }
   });
 }

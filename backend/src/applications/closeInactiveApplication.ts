@@ -11,17 +11,12 @@ import { endInterview } from '../interviews/endInterview';
 import { parseDocument, parseDocuments } from '../shared/records';
 
 // The slot of an interview that has already ended stays `accepted`.
-function closeOpenSlots(firestore: Firestore, application: Application, interviews: Interview[]): Promise<void> {
+async function closeOpenSlots(firestore: Firestore, application: Application, interviews: Interview[]): Promise<void> {
   const pendingSlotIds = interviews.filter(isInterviewPending).map(({ slotId }) => slotId);
   const status = application.status === 'withdrawn' ? 'declined' : 'cancelled';
-  return firestore.runTransaction(async (transaction) => {
-    const slots = await transaction.get(firestore.collection('slots').where('applicationId', '==', application.id));
-    for (const slot of slots.docs) {
-      if (slot.get('status') === 'proposed' || pendingSlotIds.includes(slot.id)) {
-        transaction.update(slot.ref, { status });
-      }
-    }
-  });
+  const slots = await firestore.collection('slots').where('applicationId', '==', application.id).get();
+  const openSlots = slots.docs.filter((slot) => slot.get('status') === 'proposed' || pendingSlotIds.includes(slot.id));
+  await Promise.all(openSlots.map(({ ref }) => ref.update({ status })));
 }
 
 /** Closes the open slots and cancels the pending interview of a rejected or withdrawn application. */

@@ -7,7 +7,14 @@ import {
   JOB_INDEX_COLLECTION,
   jobSchema,
 } from '@rolelight/domain';
-import { FieldValue, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  GrpcStatus,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+} from 'firebase-admin/firestore';
+import { ignoreErrorCode } from '../shared/ignoreErrorCode';
 import { processConcurrently } from '../shared/processConcurrently';
 import { parseDocument } from '../shared/records';
 
@@ -26,6 +33,12 @@ function encodeEntry(collection: IndexedCollection, snapshot: DocumentSnapshot):
 
 export function getShardEntries(shard: DocumentSnapshot, collection: IndexedCollection): Record<string, unknown> {
   return shard.get(collection) ?? {};
+}
+
+// Not part of the merge, where an empty map would replace the entries of a concurrent writer.
+async function createEmptyShard(shardReference: DocumentReference): Promise<void> {
+  const emptyShard = { jobs: {}, companies: {}, revision: 0, updatedAt: FieldValue.serverTimestamp() };
+  await ignoreErrorCode(shardReference.create(emptyShard), GrpcStatus.ALREADY_EXISTS);
 }
 
 /**
@@ -51,16 +64,10 @@ function syncShard(
     }
     if (Object.keys(changedEntries).length === 0) return;
 
-    // A merged empty map replaces the stored one, so the shard's absence is confirmed under a lock.
-    const isNewShard = !shard.exists && !(await transaction.get(shardReference)).exists;
+    if (!shard.exists) await createEmptyShard(shardReference);
     transaction.set(
       shardReference,
-      {
-        ...(isNewShard && { jobs: {}, companies: {} }),
-        [collection]: changedEntries,
-        revision: FieldValue.increment(1),
-        updatedAt: FieldValue.serverTimestamp(),
-      },
+      { [collection]: changedEntries, revision: FieldValue.increment(1), updatedAt: FieldValue.serverTimestamp() },
       { merge: true },
     );
   });

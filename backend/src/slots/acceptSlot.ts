@@ -1,5 +1,5 @@
 import { getSlotRefusalReason, type Application, type Slot } from '@rolelight/domain';
-import { FieldValue, Timestamp, type DocumentData, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp, type DocumentData, type Firestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import type { CallableContext } from '../shared/callable';
 import { createRefusal } from '../shared/refusal';
@@ -22,9 +22,9 @@ function buildInterviewDocument(slot: Slot, application: Application): DocumentD
   };
 }
 
-async function findInterviewId(firestore: Firestore, transaction: Transaction, slot: Slot): Promise<string | null> {
+async function findInterviewId(firestore: Firestore, slot: Slot): Promise<string | null> {
   if (slot.status !== 'accepted') return null;
-  const interviews = await transaction.get(firestore.collection('interviews').where('slotId', '==', slot.id));
+  const interviews = await firestore.collection('interviews').where('slotId', '==', slot.id).get();
   return interviews.docs.find((interview) => interview.get('status') !== 'cancelled')?.id ?? null;
 }
 
@@ -35,8 +35,8 @@ export function handleAcceptSlot(
 ): Promise<{ interviewId: string }> {
   const { firestore, now } = context;
   return firestore.runTransaction(async (transaction) => {
-    const { slot, application } = await readOwnSlot(context, transaction, slotId);
-    const existingInterviewId = await findInterviewId(firestore, transaction, slot);
+    const { slot, application, slots } = await readOwnSlot(context, transaction, slotId);
+    const existingInterviewId = await findInterviewId(firestore, slot);
     if (existingInterviewId) return { interviewId: existingInterviewId };
 
     const refusalReason = getSlotRefusalReason(slot, application, now);
@@ -45,11 +45,8 @@ export function handleAcceptSlot(
       throw createRefusal('failed-precondition', refusalReason, `slot ${slotId} cannot be accepted: ${values}`);
     }
 
-    const proposedSlots = await transaction.get(
-      firestore.collection('slots').where('applicationId', '==', application.id).where('status', '==', 'proposed'),
-    );
-    for (const { id, ref } of proposedSlots.docs) {
-      transaction.update(ref, { status: id === slotId ? 'accepted' : 'declined' });
+    for (const { id } of slots.filter(({ status }) => status === 'proposed')) {
+      transaction.update(firestore.collection('slots').doc(id), { status: id === slotId ? 'accepted' : 'declined' });
     }
     transaction.update(firestore.collection('applications').doc(application.id), {
       status: 'interview_scheduled',

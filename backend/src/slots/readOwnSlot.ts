@@ -1,20 +1,40 @@
 import { applicationSchema, slotSchema, type Application, type Slot } from '@rolelight/domain';
 import type { Transaction } from 'firebase-admin/firestore';
+import type { HttpsError } from 'firebase-functions/https';
 import type { CallableContext } from '../shared/callable';
 import { parseDocument } from '../shared/records';
 import { createRefusal } from '../shared/refusal';
 
-/** Another candidate's slot is refused like a missing one, so that its existence is not disclosed. */
+interface OwnSlot {
+  slot: Slot;
+  application: Application;
+  /** All slots of `application`, including `slot`. */
+  slots: Slot[];
+}
+
+// Another candidate's slot is refused like a missing one, so that its existence is not disclosed.
+function createNotFoundRefusal(slotId: string): HttpsError {
+  return createRefusal('not-found', 'slot-not-found', `caller has no slot ${slotId}`);
+}
+
+/** Locks the documents by id in one read. A query in the transaction would also lock a range of other slots. */
 export async function readOwnSlot(
   { firestore, caller }: CallableContext,
   transaction: Transaction,
   slotId: string,
-): Promise<{ slot: Slot; application: Application }> {
-  const slot = parseDocument(await transaction.get(firestore.collection('slots').doc(slotId)), slotSchema);
-  if (slot) {
-    const applicationReference = firestore.collection('applications').doc(slot.applicationId);
-    const application = parseDocument(await transaction.get(applicationReference), applicationSchema);
-    if (application?.profileId === caller.uid) return { slot, application };
-  }
-  throw createRefusal('not-found', 'slot-not-found', `caller has no slot ${slotId}`);
+): Promise<OwnSlot> {
+  const slotCollection = firestore.collection('slots');
+  const applicationId = parseDocument(await slotCollection.doc(slotId).get(), slotSchema)?.applicationId;
+  if (!applicationId) throw createNotFoundRefusal(slotId);
+  const { docs } = await slotCollection.where('applicationId', '==', applicationId).select().get();
+
+  const [applicationSnapshot, ...slotSnapshots] = await transaction.getAll(
+    firestore.collection('applications').doc(applicationId),
+    ...docs.map(({ ref }) => ref),
+  );
+  const application = applicationSnapshot && parseDocument(applicationSnapshot, applicationSchema);
+  const slots = slotSnapshots.flatMap((snapshot) => parseDocument(snapshot, slotSchema) ?? []);
+  const slot = slots.find(({ id }) => id === slotId);
+  if (!slot || application?.profileId !== caller.uid) throw createNotFoundRefusal(slotId);
+  return { slot, application, slots };
 }
