@@ -1,0 +1,70 @@
+import { createMemoryStorage } from '../../../tests/support/memoryStorage';
+import { openTestQueue } from '../../../tests/support/openTestQueue';
+
+const refusalNotice = { title: 'Not saved', reason: 'Invalid' };
+const cityEdit = { writes: [{ type: 'merge', path: 'profiles/maya', fields: { city: 'Oslo' } }], refusalNotice };
+
+function createServer(outcome = 'accepted') {
+  return { commitWrites: jest.fn(async () => outcome), readDocument: async () => null };
+}
+
+function buildAutosaveEdit(valuesJson) {
+  return { ...cityEdit, refusalNotice: null, draft: { key: 'basics', valuesJson } };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('sends nothing while offline', async () => {
+  const server = createServer();
+  const queue = await openTestQueue(createMemoryStorage(), server, true);
+
+  await queue.enqueue(cityEdit);
+
+  expect(server.commitWrites).not.toHaveBeenCalled();
+});
+
+it('doubles the retry delay after each transient error', async () => {
+  const startTime = Date.now();
+  const attemptTimes = [];
+  const server = createServer();
+  server.commitWrites.mockImplementation(async () => {
+    attemptTimes.push(Date.now() - startTime);
+    throw new Error('unavailable');
+  });
+  const queue = await openTestQueue(createMemoryStorage(), server);
+
+  await queue.enqueue(cityEdit);
+  await jest.advanceTimersByTimeAsync(8000);
+
+  expect(attemptTimes).toEqual([0, 1000, 3000, 7000]);
+});
+
+it('keeps only the latest autosave of a form', async () => {
+  const queue = await openTestQueue(createMemoryStorage(), createServer(), true);
+
+  await queue.enqueue(buildAutosaveEdit('"Os"'));
+  await queue.enqueue(buildAutosaveEdit('"Oslo"'));
+
+  expect(queue.store.getState().pendingEdits).toMatchObject([{ draft: { valuesJson: '"Oslo"' } }]);
+});
+
+it('keeps the draft of a refused edit after its notice is dismissed', async () => {
+  const queue = await openTestQueue(createMemoryStorage(), createServer('refused'));
+  await queue.enqueue({ ...cityEdit, draft: { key: 'basics', valuesJson: '"Oslo"' } });
+  await jest.advanceTimersByTimeAsync(0);
+
+  await queue.dismissRefusal(queue.store.getState().refusedEdits[0].id);
+
+  expect(queue.store.getState().refusedEdits).toMatchObject([{ refusalNotice: null, draft: { valuesJson: '"Oslo"' } }]);
+});
+
+it('sends an edit that a full device could not store', async () => {
+  const fullStorage = { ...createMemoryStorage(), setItem: () => Promise.reject(new Error('SQLITE_FULL')) };
+  const server = createServer();
+  const queue = await openTestQueue(fullStorage, server);
+
+  await queue.enqueue(cityEdit);
+
+  expect(server.commitWrites).toHaveBeenCalledWith(cityEdit.writes);
+});
