@@ -5,7 +5,7 @@ import { needsAnswer } from './slotProposals';
 export type ApplicationGroup = 'active' | 'offers' | 'closed';
 export type ApplicationGroups = Record<ApplicationGroup, ApplicationProgress[]>;
 
-export function getApplicationGroup(application: Application): ApplicationGroup {
+function getApplicationGroup(application: Application): ApplicationGroup {
   if (application.status === 'offered') return 'offers';
   return isApplicationActive(application) ? 'active' : 'closed';
 }

@@ -23,6 +23,7 @@ export function BookingSheet({ booking, now, onClose }: BookingSheetProps): Reac
     <>
       <Button
         label="Add to calendar"
+        aria-label="Add to calendar and close"
         icon="calendar-outline"
         isLoading={isPending}
         onPress={() => addToCalendar(booking, { onSuccess: onClose })}
