@@ -89,7 +89,7 @@ describe('alerts', () => {
     await app.services.backgroundTask.runIfEnabled();
     const backgroundTitles = getDeliveredTitles(app);
 
-    await app.restart();
+    await app.restart({ prepare: ({ services }) => (services.notifier.permission = 'granted') });
     await waitForFirstSync(app);
 
     expect([backgroundTitles, getDeliveredTitles(app)]).toEqual([["You've been shortlisted"], []]);

@@ -9,6 +9,7 @@ interface JoinedQuery<Data> {
   /** Undefined until applications, slots, interviews and feedback have all loaded. */
   data: Data | undefined;
   isError: boolean;
+  error: Error | null;
   refetch: () => Promise<unknown>;
 }
 
@@ -20,10 +21,12 @@ export function useApplicationProgress(): JoinedQuery<ApplicationProgress[]> {
     if (!applications || !slots || !interviews || !feedbackList) return undefined;
     return joinApplicationRecords({ applications, slots, interviews, feedbackList });
   }, [applications, slots, interviews, feedbackList]);
+  const error = queries.find((query) => query.data === undefined && query.isError)?.error ?? null;
 
   return {
     data,
-    isError: queries.some((query) => query.data === undefined && query.isError),
+    isError: error !== null,
+    error,
     refetch: () => Promise.all(queries.map((query) => query.refetch())),
   };
 }

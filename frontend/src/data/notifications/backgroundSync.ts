@@ -1,5 +1,5 @@
 import { joinApplicationRecords, SECOND_MS } from '@rolelight/domain';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { restartFirestoreNetwork } from '../../services/core/restartFirestoreNetwork';
 import type { Services } from '../../services/types';
 import { applicationsResource } from '../applications';
 import { openAccountStorage } from '../core/accountStorage';
@@ -42,8 +42,7 @@ async function syncFromServer(services: Services): Promise<void> {
   if (!uid) return;
 
   // A suspended app keeps listeners whose stream has ended, and Firestore would answer from their last snapshots.
-  await disableNetwork(firestore);
-  await enableNetwork(firestore);
+  await restartFirestoreNetwork(firestore);
 
   const storage = await openAccountStorage(services, uid);
   const context = { uid, firestore, crashReporter: services.crashReporter };
