@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
-import { borderWidths, createThemedStyles, radius, spacing } from '../theme';
+import { borderWidths, createThemedStyles, radius, sizes, spacing } from '../theme';
 import type { TabParamList } from './types';
 
 /** Below this window width "Applications" does not fit in a fifth, so tabs share the width by their labels. */
@@ -26,7 +26,7 @@ interface TabBarItemProps {
 
 export function TabBarItem({ name, badge, isSelected, onPress }: TabBarItemProps): ReactElement {
   const styles = useStyles();
-  const { width: windowWidth } = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < EQUAL_TABS_MIN_WIDTH;
   const icon = ICONS_BY_TAB[name];
   const color = isSelected ? 'accent' : 'textMuted';
   return (
@@ -38,9 +38,9 @@ export function TabBarItem({ name, badge, isSelected, onPress }: TabBarItemProps
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={name}
       onPress={onPress}
-      style={[styles.tab, windowWidth >= EQUAL_TABS_MIN_WIDTH && styles.equalWidth]}
+      style={[styles.tab, !isNarrow && styles.equalWidth]}
     >
-      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+      <View style={[styles.pill, isNarrow && styles.narrowPill, isSelected && styles.selectedPill]}>
         <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
         {badge ? (
           <View style={styles.badge}>
@@ -68,6 +68,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
   },
+  narrowPill: { width: sizes.touchTarget },
   selectedPill: { backgroundColor: colors.accentFill },
   badge: {
     position: 'absolute',

@@ -38,6 +38,8 @@ export const lightColors = {
   infoFill: '#DBEAFE',
   neutral: '#5F6573',
   neutralFill: '#F1F0F5',
+  illustrationFill: '#FFFFFF',
+  illustrationBorder: '#E9D5FF',
   toast: '#2B2644',
   toastDanger: '#7F1D1D',
   onToast: '#F5F3FA',
@@ -73,26 +75,23 @@ export const darkColors: Colors = {
   infoFill: '#1B2B52',
   neutral: '#ABA5BF',
   neutralFill: '#2B2644',
+  illustrationFill: '#463D68',
+  illustrationBorder: '#5B5083',
   toast: '#463D68',
   backdrop: '#05030DB3',
 };
 
-/** Video surfaces and the interview room are dark in both schemes. */
+/** Video surfaces and the interview room are dark in both schemes, and take their other colours from `darkColors`. */
 export const roomColors = {
   stage: '#2B2644',
   silhouette: '#463D68',
   panel: '#141126',
   text: '#F5F3FA',
-  textMuted: '#ABA5BF',
   control: '#353244',
-  onControl: '#F5F3FA',
   controlActive: '#FFFFFF',
-  onControlActive: '#1A1A1A',
   leave: '#DC2626',
-  onLeave: '#FFFFFF',
   selfView: '#37235C',
   selfViewBorder: brandColors.pink,
-  selfSilhouette: '#7E22CE',
 };
 
 /** Each tone is a text colour role and has a matching `${tone}Fill` role. */

@@ -56,9 +56,9 @@ describe.each([
 
 it.each([
   ...combineRoles(['text', 'textMuted'], ['stage', 'panel', 'selfView']),
-  ['onControl', 'control'],
-  ['onControlActive', 'controlActive'],
-  ['onLeave', 'leave'],
+  ['text', 'control'],
+  ['onAction', 'controlActive'],
+  ['onDestructive', 'leave'],
 ])('gives %s on %s in the room a contrast of at least 4.5', (foreground, background) => {
-  expect(getContrastRatio(roomColors[foreground], roomColors[background])).toBeGreaterThanOrEqual(4.5);
+  expect(getContrastRatio(darkColors[foreground], roomColors[background])).toBeGreaterThanOrEqual(4.5);
 });

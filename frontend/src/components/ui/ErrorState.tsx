@@ -13,7 +13,6 @@ interface ErrorStateProps {
   kind?: keyof typeof TEXT_BY_KIND;
   title?: string;
   message?: string;
-  isRetrying?: boolean;
   secondaryAction?: ButtonAction;
 }
 
@@ -22,7 +21,6 @@ export function ErrorState({
   kind = 'error',
   title = TEXT_BY_KIND[kind].title,
   message = TEXT_BY_KIND[kind].message,
-  isRetrying = false,
   secondaryAction,
 }: ErrorStateProps): ReactElement {
   useAnnouncement(`${title}. ${message}`);
@@ -31,7 +29,7 @@ export function ErrorState({
       illustration={kind}
       title={title}
       message={message}
-      action={{ label: 'Retry', onPress: onRetry, isLoading: isRetrying }}
+      action={{ label: 'Retry', onPress: onRetry }}
       secondaryAction={secondaryAction}
     />
   );

@@ -22,7 +22,6 @@ interface QueryStateViewProps<Queries extends readonly QueryState<unknown>[]> {
   children: (...data: LoadedData<Queries>) => ReactNode;
   /** Such as "Couldn't load your applications". */
   errorTitle?: string;
-  skeleton?: ReactNode;
 }
 
 /** Shows the content whenever every query has data, even stale data after a failed refresh. */
@@ -30,13 +29,17 @@ export function QueryStateView<Queries extends readonly QueryState<unknown>[]>({
   queries,
   children,
   errorTitle,
-  skeleton = <Skeleton />,
 }: QueryStateViewProps<Queries>): ReactNode {
   const unloadedQueries = queries.filter((query) => query.data === undefined);
   if (unloadedQueries.length === 0) return children(...(queries.map((query) => query.data) as LoadedData<Queries>));
 
   const failedQuery = unloadedQueries.find((query) => query.isError);
-  if (!failedQuery) return <ScreenContent>{skeleton}</ScreenContent>;
+  if (!failedQuery)
+    return (
+      <ScreenContent>
+        <Skeleton />
+      </ScreenContent>
+    );
 
   const isOffline = failedQuery.error instanceof OfflineError;
   return (

@@ -30,14 +30,7 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
   return (
     <Field label={label} labelAction={labelAction} hint={hint} error={error}>
-      <View
-        style={[
-          styles.frame,
-          isFocused && styles.focused,
-          Boolean(error) && styles.invalid,
-          inputProps.readOnly && styles.disabled,
-        ]}
-      >
+      <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {leading}
         <TextInput
           aria-label={label}

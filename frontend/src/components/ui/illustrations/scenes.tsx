@@ -30,7 +30,7 @@ export function SearchScene(): ReactElement {
       <TextLine x={34} y={54} width={36} />
       <TextLine x={34} y={68} width={28} />
       <Path d="M117 90l18 18" stroke={orange} strokeWidth={10} {...ROUND_STROKE} />
-      <Circle cx={101} cy={74} r={22} fill={colors.surface} stroke={purple} strokeWidth={7} />
+      <Circle cx={101} cy={74} r={22} fill={colors.illustrationFill} stroke={purple} strokeWidth={7} />
       <Path d="M90 72a11 11 0 0 1 9-9" stroke={pink} strokeWidth={4} {...ROUND_STROKE} />
     </G>
   );
@@ -80,8 +80,8 @@ export function FeedbackScene(): ReactElement {
     <G>
       <Path
         d="M32 24h96a10 10 0 0 1 10 10v50a10 10 0 0 1-10 10H66l-18 16V94H32a10 10 0 0 1-10-10V34a10 10 0 0 1 10-10z"
-        fill={colors.surface}
-        stroke={colors.border}
+        fill={colors.illustrationFill}
+        stroke={colors.illustrationBorder}
       />
       <Star x={54} y={47} color={orange} />
       <Star x={80} y={47} color={orange} />
@@ -137,8 +137,8 @@ export function OfflineScene(): ReactElement {
     <G>
       <Path
         d="M44 98a23 23 0 0 1-3-46 36 36 0 0 1 70-6 26 26 0 0 1 4 52z"
-        fill={colors.surface}
-        stroke={colors.border}
+        fill={colors.illustrationFill}
+        stroke={colors.illustrationBorder}
       />
       <Path d="M55 62a34 34 0 0 1 46 0M65 73a19 19 0 0 1 26 0" stroke={pink} strokeWidth={6} {...ROUND_STROKE} />
       <Circle cx={78} cy={84} r={5} fill={purple} />

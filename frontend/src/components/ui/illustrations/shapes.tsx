@@ -9,7 +9,7 @@ interface Position {
 
 export function Panel(bounds: Position & { width: number; height: number }): ReactElement {
   const { colors } = useTheme();
-  return <Rect {...bounds} rx={10} fill={colors.surface} stroke={colors.border} />;
+  return <Rect {...bounds} rx={10} fill={colors.illustrationFill} stroke={colors.illustrationBorder} />;
 }
 
 export function TextLine(bounds: Position & { width: number }): ReactElement {

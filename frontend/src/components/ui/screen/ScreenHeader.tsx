@@ -82,5 +82,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   compactContent: { gap: spacing.xs, paddingBottom: spacing.xs },
   compactBottom: { paddingBottom: spacing.md },
   backButton: { marginLeft: -spacing.md, marginRight: -spacing.sm },
-  actions: { marginRight: -spacing.sm },
+  actions: { marginRight: -spacing.sm, marginVertical: -spacing.sm },
 }));
