@@ -73,7 +73,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   badge: {
     position: 'absolute',
     top: -spacing.xs,
-    right: spacing.xxs,
+    left: '50%',
+    marginLeft: spacing.xs,
     minWidth: spacing.xl,
     height: spacing.xl,
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { spacing, type SpacingName } from '../../theme';
 
 export interface StackProps extends ViewProps {
@@ -10,7 +10,7 @@ export interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = 'md', align, justify, flex, style, ...viewProps }: StackProps): ReactElement {
-  return (
-    <View style={[{ gap: spacing[gap], alignItems: align, justifyContent: justify, flex }, style]} {...viewProps} />
-  );
+  return <View style={[gapStyles[gap], { alignItems: align, justifyContent: justify, flex }, style]} {...viewProps} />;
 }
+
+const gapStyles = StyleSheet.create(Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])));
