@@ -23,12 +23,13 @@ const CYRILLIC_CASE_ENDING = '(?:[аяуюеыиійь]|[ое][йюм]|и[йяю
 
 /** Scripts in which a name touches the neighbouring word or particle. */
 export const UNSPACED_SCRIPT =
-  /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}](?<![\u0300-\u036f])/u;
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
 
 // Digits and underscores are boundaries, so that a user name such as `maya_92` matches.
 const WORD_CHARACTER = String.raw`(?!${UNSPACED_SCRIPT.source})[\p{L}\p{M}]`;
-// Arabic and Hebrew attach "and" and "to" to the next word.
-export const WORD_START = `(?:(?<!${WORD_CHARACTER})|(?<=(?<!${WORD_CHARACTER})[ولול]))`;
+// Arabic and Hebrew attach the letters for "and" and "to" to the next word.
+const ATTACHED_PREFIX = String.raw`[\u0648\u0644\u05d5\u05dc]`;
+export const WORD_START = `(?:(?<!${WORD_CHARACTER})|(?<=(?<!${WORD_CHARACTER})${ATTACHED_PREFIX}))`;
 export const WORD_END = `(?!${WORD_CHARACTER})`;
 
 export function escapeRegExp(text: string): string {

@@ -19,6 +19,7 @@ describe('names', () => {
     ['Jose Munoz', 'José was clear.', '[redacted] was clear.'],
     ['Jürgen Weiß', 'Juergen Weiss', '[redacted]'],
     ['Nguyễn Thị Hạnh', 'Hanh Nguyen did this.', '[redacted] did this.'],
+    ['İpek Yılmaz', 'ipek YILMAZ', '[redacted]'],
     ["Sean O'Neil", 'O’Neil or ONeil', '[redacted] or [redacted]'],
     ['Anne-Marie Dubois', 'Anne-Marie, or Marie', '[redacted], or [redacted]'],
     ['Will Young', 'Will will lead a young team.', '[redacted] will lead a young team.'],
@@ -28,6 +29,7 @@ describe('names', () => {
     ['李明', '李先生带了行李。', '[redacted]先生带了行李。'],
     ['王小明', '小明表现很好。', '[redacted]表现很好。'],
     ['山田太郎', '山田さんは優秀です。', '[redacted]さんは優秀です。'],
+    ['田中翔', '田中さんと翔さん', '[redacted]さんと[redacted]さん'],
     ['山田 太郎', '山田太郎さん', '[redacted]さん'],
     ['김민수', '민수는 잘했습니다. 김씨는', '[redacted]는 잘했습니다. [redacted]씨는'],
     ['अनु शर्मा', 'अनु का अनुभव अच्छा है।', '[redacted] का अनुभव अच्छा है।'],
@@ -41,6 +43,8 @@ describe('names', () => {
     ['Ann Li', 'Planning the annual list was reliable.'],
     ['Mark A. Long', 'A long answer missed a mark.'],
     ['An Do', 'Could do an excellent job.'],
+    ['김민수', '설명할 수 있습니다.'],
+    ['王建中', '他在面试中表现很好。'],
     ['', 'Clear answers.'],
   ])('keeps the ordinary words that resemble "%s"', (fullName, text) => {
     expect(redactText(text, { fullName })).toBe(text);

@@ -1,10 +1,11 @@
 const UNSPLIT_FULL_NAME = /^[\p{sc=Han}\p{sc=Hangul}][\p{scx=Han}\p{sc=Hiragana}\p{sc=Hangul}]{1,4}$/u;
+const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}]/u;
 
-/** The family name comes first and has one or two characters; a three-character name allows both splits. */
-function splitFullName(fullName: string): string[] {
+/** The family name comes first. Of three characters it is the first one, or in Japanese also the first two. */
+function splitFullName(fullName: string, isJapanese: boolean): string[] {
   if (!UNSPLIT_FULL_NAME.test(fullName)) return [];
   const characters = [...fullName];
-  const familyNameLengths = characters.length === 3 ? [1, 2] : [Math.floor(characters.length / 2)];
+  const familyNameLengths = isJapanese && characters.length === 3 ? [1, 2] : [Math.floor(characters.length / 2)];
   return familyNameLengths.flatMap((length) => [
     characters.slice(0, length).join(''),
     characters.slice(length).join(''),
@@ -22,7 +23,8 @@ function redactCharacter(text: string, character: string, placeholder: string): 
 export function redactUnspacedName(text: string, nameParts: string[], placeholder: string): string {
   if (nameParts.length === 0) return text;
   const fullName = nameParts.join('');
-  const spellings = [nameParts.join(' '), fullName, ...(nameParts.length > 1 ? nameParts : splitFullName(fullName))];
+  const singleNames = nameParts.length > 1 ? nameParts : splitFullName(fullName, KANA.test(text));
+  const spellings = [nameParts.join(' '), fullName, ...singleNames];
 
   let redactedText = text;
   for (const spelling of spellings.sort((first, second) => second.length - first.length)) {
