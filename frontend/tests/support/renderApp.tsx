@@ -5,11 +5,12 @@ import { act, cleanupAsync, render } from '@testing-library/react-native';
 import { loadAsync } from 'expo-font';
 import { deleteApp } from 'firebase/app';
 import { signInWithEmailAndPassword } from 'firebase/auth';
-import { disableNetwork, enableNetwork, terminate } from 'firebase/firestore';
+import { disableNetwork, terminate } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 import { App } from '../../src/App';
 import { createAuthPersistence } from '../../src/services/core/createAuthPersistence';
+import { restartFirestoreNetwork } from '../../src/services/core/restartFirestoreNetwork';
 import { fontSources } from '../../src/theme/fontSources';
 import { createTestServices, type TestServices } from './createTestServices';
 import { createMemoryStorage } from './memoryStorage';
@@ -62,7 +63,7 @@ export class TestApp {
 
   async goOnline() {
     await act(async () => this.network.setConnected(true));
-    await enableNetwork(this.services.firebase.firestore);
+    await restartFirestoreNetwork(this.services.firebase.firestore);
   }
 
   async close() {
