@@ -1,8 +1,9 @@
 import { SECOND_MS } from '@rolelight/domain';
-import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
+import { doc, onSnapshot } from 'firebase/firestore';
 import { z } from 'zod';
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
+import { restartFirestoreNetwork } from '../../services/core/restartFirestoreNetwork';
 import type { CoreServices } from '../../services/core/types';
 import type { AccountStorage } from './accountStorage';
 import type { DataContext } from './listeners';
@@ -54,13 +55,7 @@ export function openConnection(
   }
 
   async function restart(): Promise<void> {
-    if (!isDeviceConnected) return;
-    try {
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
-    } catch (error) {
-      crashReporter.reportError(error);
-    }
+    if (isDeviceConnected) await restartFirestoreNetwork(firestore).catch(crashReporter.reportError);
   }
 
   startResponseTimer();
