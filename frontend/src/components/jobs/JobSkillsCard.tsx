@@ -4,7 +4,8 @@ import { Fragment } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMatchCandidate } from '../../data/jobs/matches';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
+import { ChipRow } from '../profile/ChipRow';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Row } from '../ui/Row';
@@ -50,10 +51,10 @@ type SkillSectionProps = SkillPartition & Pick<JobSkillsCardProps, 'onAddSkill'>
 
 function SkillSection({ title, heldNames, missingNames, onAddSkill }: SkillSectionProps): ReactElement {
   return (
-    <Stack gap="xs">
+    <Stack gap="xxs">
       <SectionLabel>{title}</SectionLabel>
       {heldNames.length > 0 && (
-        <SkillRow label="You have" lineHeight={sizes.chip}>
+        <SkillRow label="You have">
           {heldNames.map((name) => (
             <Row key={name} style={styles.tag}>
               <Tag label={name} icon="checkmark" aria-label={`You have ${name}`} />
@@ -62,7 +63,7 @@ function SkillSection({ title, heldNames, missingNames, onAddSkill }: SkillSecti
         </SkillRow>
       )}
       {missingNames.length > 0 && (
-        <SkillRow label="Missing" lineHeight={onAddSkill ? sizes.touchTarget : sizes.chip}>
+        <SkillRow label="Missing">
           {missingNames.map((name) => (
             <MissingSkill key={name} name={name} onAddSkill={onAddSkill} />
           ))}
@@ -74,7 +75,7 @@ function SkillSection({ title, heldNames, missingNames, onAddSkill }: SkillSecti
 
 function MissingSkill({ name, onAddSkill }: Pick<JobSkillsCardProps, 'onAddSkill'> & { name: string }): ReactElement {
   return onAddSkill ? (
-    <Touchable aria-label={`Add missing skill ${name}`} onPress={() => onAddSkill(name)} style={styles.tagButton}>
+    <Touchable aria-label={`Add missing skill ${name}`} onPress={() => onAddSkill(name)} style={styles.tag}>
       <Tag label={name} tone="warning" icon="add" />
     </Touchable>
   ) : (
@@ -84,31 +85,18 @@ function MissingSkill({ name, onAddSkill }: Pick<JobSkillsCardProps, 'onAddSkill
   );
 }
 
-interface SkillRowProps {
-  label: string;
-  /** The height of one line of tags. The label is centred on the first line. */
-  lineHeight: number;
-  children: ReactNode;
-}
-
-function SkillRow({ label, lineHeight, children }: SkillRowProps): ReactElement {
+function SkillRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
-    <Row align="flex-start">
-      <Stack justify="center" style={[styles.rowLabel, { minHeight: lineHeight }]}>
-        <Text variant="caption" color="textMuted">
-          {label}
-        </Text>
-      </Stack>
-      <Row wrap flex={1} style={styles.tags}>
-        {children}
-      </Row>
-    </Row>
+    <ChipRow>
+      <Text variant="caption" color="textMuted" style={styles.rowLabel}>
+        {label}
+      </Text>
+      {children}
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
   rowLabel: { minWidth: 2 * spacing.xxxl },
-  tags: { rowGap: spacing.none },
-  tag: { maxWidth: '100%', minHeight: sizes.chip, paddingVertical: spacing.xxs },
-  tagButton: { justifyContent: 'center', maxWidth: '100%', paddingVertical: spacing.xxs },
+  tag: { justifyContent: 'center', maxWidth: '100%', paddingVertical: spacing.xs },
 });

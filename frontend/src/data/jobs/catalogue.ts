@@ -7,15 +7,28 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
 import type { CoreServices } from '../../services/core/types';
 import { OfflineError } from '../core/connection';
+import type { Connection } from '../core/connection';
 import type { Account } from '../session/account';
 import { createJobIndexServer } from './jobIndexServer';
 import { readStoredJobIndex, storeJobIndex } from './jobIndexStorage';
 import { getCatalogue, syncJobIndex } from './jobIndexSync';
-import type { JobIndex } from './jobIndexSync';
+import type { JobIndex, JobIndexServer } from './jobIndexSync';
 
 const QUERY_KEY = ['jobIndex'];
 const STALE_TIME_MS = MINUTE_MS;
 const MAX_RETRY_COUNT = 2;
+
+/** Rejects as soon as `connection` is offline, because a read on a stalled network can wait for minutes. */
+function syncWhileOnline(connection: Connection, server: JobIndexServer, localIndex: JobIndex): Promise<JobIndex> {
+  const offlineError = new OfflineError('loading the job index');
+  if (connection.store.getState().isOffline) return Promise.reject(offlineError);
+  return new Promise((resolve, reject) => {
+    const unsubscribe = connection.store.subscribe(({ isOffline }) => {
+      if (isOffline) reject(offlineError);
+    });
+    void syncJobIndex(server, localIndex).then(resolve, reject).finally(unsubscribe);
+  });
+}
 
 /** Publishes the stored index before it uses the network, so that the first card never waits for a download. */
 async function loadJobIndex(services: CoreServices, { cache, connection }: Account): Promise<JobIndex> {
@@ -24,10 +37,9 @@ async function loadJobIndex(services: CoreServices, { cache, connection }: Accou
     localIndex = await readStoredJobIndex(services);
     if (localIndex.length > 0) cache.queryClient.setQueryData(QUERY_KEY, localIndex, { updatedAt: 0 });
   }
-  if (connection.store.getState().isOffline) throw new OfflineError('loading the job index');
 
   const server = createJobIndexServer(services.firebase.firestore, services.crashReporter);
-  const index = await syncJobIndex(server, localIndex);
+  const index = await syncWhileOnline(connection, server, localIndex);
   void storeJobIndex(services, index, localIndex);
   return index;
 }

@@ -21,6 +21,7 @@ export interface JobQuery {
   /** Null when the company has deleted the job. */
   data: JobDetails | null | undefined;
   isError: boolean;
+  error: Error | null;
   refetch: () => unknown;
 }
 
@@ -43,6 +44,11 @@ function buildJobDetails(jobId: string, job: Job | null | undefined, catalogue?:
   return catalogueJob && { ...catalogueJob, status: 'open', description: null };
 }
 
+function agreesWithCatalogue(catalogue: Catalogue, jobId: string, job: Job | null): boolean {
+  const isListed = getJobsById(catalogue).has(jobId);
+  return job?.status === 'open' ? isListed && catalogue.companiesById.has(job.companyId) : !isListed;
+}
+
 /** One job, open or closed, followed live. Its index entry stands in until the document has loaded. */
 export function useJob(jobId: string): JobQuery {
   const { storage } = useAccount();
@@ -51,19 +57,18 @@ export function useJob(jobId: string): JobQuery {
     () => defineDocumentResource({ key: getResourceKey(jobId), schema: jobSchema, getPath: () => `jobs/${jobId}` }),
     [jobId],
   );
-  const { data: job, isError, refetch } = useResource(resource);
+  const { data: job, isError, error, refetch } = useResource(resource);
 
   useEffect(() => {
     void recordOpenedJob(storage, jobId);
   }, [storage, jobId]);
 
-  const hasEnded = job === null || job?.status === 'closed';
-  const isCatalogueOutdated = hasEnded && catalogue !== undefined && getJobsById(catalogue).has(jobId);
+  const isCatalogueOutdated = catalogue && job !== undefined && !agreesWithCatalogue(catalogue, jobId, job);
   useEffect(() => {
     if (isCatalogueOutdated) void refetchCatalogue();
   }, [isCatalogueOutdated, refetchCatalogue]);
 
   const data = useMemo(() => buildJobDetails(jobId, job, catalogue), [jobId, job, catalogue]);
   // The company's name comes from the catalogue.
-  return { data: isCataloguePending ? undefined : data, isError: isError && !isCataloguePending, refetch };
+  return { data: isCataloguePending ? undefined : data, isError: isError && !isCataloguePending, error, refetch };
 }

@@ -13,7 +13,7 @@ import type { StackScreenProps } from '../../navigation/types';
 export function AllJobsScreen({ navigation, route }: StackScreenProps<'AllJobs'>): ReactElement {
   const catalogueQuery = useCatalogue();
   const rankedJobs = useRankedJobs();
-  const { search, inputProps } = useJobSearch(rankedJobs);
+  const { search, inputProps } = useJobSearch(rankedJobs, route.params?.searchText);
   const hasJobs = rankedJobs.length > 0;
   return (
     <Screen

@@ -35,7 +35,7 @@ export function SkillInsightsScreen({ navigation }: StackScreenProps<'SkillInsig
         <Banner
           tone="accent"
           title="One skill away from a good match"
-          message={`Each of these skills alone lifts the most jobs to a score of ${GOOD_MATCH_SCORE} or more.`}
+          message={`These skills would lift the most jobs to a score of ${GOOD_MATCH_SCORE} or more.`}
         />
         {insights.map((insight) => (
           <SkillInsightCard

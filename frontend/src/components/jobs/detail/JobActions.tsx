@@ -7,12 +7,13 @@ import type { JobDetails } from '../../../data/jobs/jobDetails';
 import { useJobMarkKinds } from '../../../data/jobs/jobMarks';
 import { useIsEditPending } from '../../../data/queue/useEditQueue';
 import { ApplicationStatusTag } from '../../applications/ApplicationStatusTag';
+import { PendingEditMark } from '../../applications/PendingEditMark';
 import { Button } from '../../ui/Button';
 import { playSuccessHaptic } from '../../ui/haptics';
 import { IconButton } from '../../ui/IconButton';
-import { IconText } from '../../ui/IconText';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { getMarkTarget, useToggleJobMark } from '../useToggleJobMark';
 
@@ -34,10 +35,9 @@ export function JobActions({ job }: { job: JobDetails }): ReactElement {
   return (
     <Stack gap="sm">
       {isOpen && !application && (
-        <IconText
-          icon="lock-open-outline"
-          text="Interested shares your profile, contact details, salary and intro video with this company."
-        />
+        <Text variant="caption" color="textMuted" align="center">
+          Interested shares your profile, contact details, salary and video with the company.
+        </Text>
       )}
       <Row gap="md">
         <IconButton
@@ -68,15 +68,21 @@ function ApplicationStatusRow({ application }: { application: Application }): Re
   const isPending = useIsEditPending(application.id);
   useAnnouncement(isPending ? 'Your application is waiting to send' : 'This job is in your applications');
   return (
-    <Row wrap justify="space-between" gap="none">
+    <Row wrap justify="space-between">
       <Stack gap="xxs" align="flex-start">
+        {isPending ? (
+          <PendingEditMark />
+        ) : (
+          <Text variant="caption" color="textMuted">
+            Your application
+          </Text>
+        )}
         <ApplicationStatusTag status={application.status} />
-        {isPending && <IconText icon="time-outline" color="warning" text="Waiting to send" />}
       </Stack>
       <Button
-        variant="ghost"
-        size="compact"
-        label="View application"
+        variant="secondary"
+        label="View"
+        aria-label="View application"
         onPress={() => navigation.navigate('ApplicationDetail', { applicationId: application.id }, { pop: true })}
       />
     </Row>

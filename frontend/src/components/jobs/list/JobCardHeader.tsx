@@ -8,10 +8,13 @@ import { Text } from '../../ui/Text';
 import { CompanyLogo } from '../CompanyLogo';
 import { MatchScoreRing } from '../MatchScoreRing';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function JobCardHeader({ job, score, isNew }: ScoredJob & { isNew: boolean }): ReactElement {
   const { getCurrentTime } = useServices();
+  const postedAgo = formatTimeAgo(job.postedAt, getCurrentTime()).replaceAll(' ', NO_BREAK_SPACE);
   return (
-    <Row gap="md">
+    <Row gap="md" align="flex-start">
       <CompanyLogo companyId={job.companyId} name={job.company.name} />
       <Stack flex={1} gap="xxs">
         {isNew && (
@@ -23,7 +26,7 @@ export function JobCardHeader({ job, score, isNew }: ScoredJob & { isNew: boolea
           {job.title}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={2}>
-          {`${job.company.name} · ${formatTimeAgo(job.postedAt, getCurrentTime())}`}
+          {`${job.company.name} · ${postedAgo}`}
         </Text>
       </Stack>
       <MatchScoreRing totalScore={score.totalScore} />

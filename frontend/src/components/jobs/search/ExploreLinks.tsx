@@ -15,8 +15,8 @@ export function ExploreLinks({ searchText }: { searchText: string }): ReactEleme
       <LinkTile
         icon="albums-outline"
         title="All jobs"
-        subtitle={`Includes scores below ${MIN_MATCH_SCORE}`}
-        onPress={() => navigation.navigate('AllJobs')}
+        subtitle={`Also those that score below ${MIN_MATCH_SCORE}`}
+        onPress={() => navigation.navigate('AllJobs', { searchText })}
       />
       <LinkTile
         icon="trending-up"

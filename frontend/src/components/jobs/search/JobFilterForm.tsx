@@ -1,12 +1,10 @@
 import type { JobFilters } from '@rolelight/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useCitySuggestions } from '../../../data/jobs/suggestions';
 import { useSalary } from '../../../data/salary';
 import { formatSalaryAmount } from '../../../formatting/salary';
-import { spacing } from '../../../theme';
+import { ChipRow } from '../../profile/ChipRow';
 import { Chip } from '../../ui/Chip';
-import { Row } from '../../ui/Row';
 import { SearchField } from '../../ui/SearchField';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -47,7 +45,7 @@ export function JobFilterForm({ filters, onChange }: JobFilterFormProps): ReactE
           value={filters.city}
           onChangeText={(city) => onChange({ ...filters, city })}
         />
-        <Row wrap style={styles.chips}>
+        <ChipRow>
           {cityNames.map((city) => (
             <Chip
               key={city}
@@ -56,12 +54,12 @@ export function JobFilterForm({ filters, onChange }: JobFilterFormProps): ReactE
               onPress={() => onChange({ ...filters, city: city === filters.city ? '' : city })}
             />
           ))}
-        </Row>
+        </ChipRow>
       </FilterSection>
       <FilterSection title="Work mode">
-        <Row wrap style={styles.chips}>
+        <ChipRow>
           <WorkModeChips value={filters.workModes} onChange={(workModes) => onChange({ ...filters, workModes })} />
-        </Row>
+        </ChipRow>
       </FilterSection>
       <LimitSelector
         title="Minimum score"
@@ -125,5 +123,3 @@ function LimitSelector({ title, options, value, onChange }: LimitSelectorProps):
     </FilterSection>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: spacing.none } });

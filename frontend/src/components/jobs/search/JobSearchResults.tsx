@@ -62,7 +62,7 @@ function NoResults({ search, hasExploreLinks }: JobSearchResultsProps): ReactEle
       action={{ label: 'Reset search', onPress: clearSearchAndFilters }}
       secondaryAction={
         hasExploreLinks
-          ? { label: 'Search all jobs', onPress: () => navigation.navigate('AllJobs') }
+          ? { label: 'Search all jobs', onPress: () => navigation.navigate('AllJobs', { searchText }) }
           : undefined
       }
     />
