@@ -11,9 +11,10 @@ const UNLIMITED_THROUGHPUT = -1;
 
 const storageServer = setUpStorageServer();
 
-async function openProfile(app: PreviewApp, mediaStore: 'fake' | 'production' = 'production') {
+async function openCaptureSheet(app: PreviewApp, mediaStore: 'fake' | 'production' = 'production') {
   const candidate = await createCandidate();
   await app.signIn(candidate, '/profile', { mediaStore });
+  await page.getByRole('button', { name: 'Add a video' }).click();
   return candidate;
 }
 
@@ -39,7 +40,7 @@ async function limitUploadRate(page: Page, bytesPerSecond: number) {
 }
 
 test('rejects a 10-second clip', async ({ app, page }) => {
-  await openProfile(app);
+  await openCaptureSheet(app);
 
   await chooseClip(page, createClip(10));
 
@@ -49,7 +50,7 @@ test('rejects a 10-second clip', async ({ app, page }) => {
 test('rejects a file that is not a video', async ({ app, page }) => {
   const filePath = test.info().outputPath('notes.mp4');
   writeFileSync(filePath, 'plain text');
-  await openProfile(app);
+  await openCaptureSheet(app);
 
   await chooseClip(page, filePath);
 
@@ -57,7 +58,7 @@ test('rejects a file that is not a video', async ({ app, page }) => {
 });
 
 test('retries a 60-second upload that was cut midway, and plays it', async ({ app, page }) => {
-  const { uid } = await openProfile(app);
+  const { uid } = await openCaptureSheet(app);
   const removeRateLimit = await limitUploadRate(page, 50_000);
   await startUpload(page, 60);
   const progressBar = page.getByRole('progressbar', { name: 'Uploading your video' });
@@ -75,7 +76,7 @@ test('retries a 60-second upload that was cut midway, and plays it', async ({ ap
 });
 
 test('retries an upload after a restart without a new recording', async ({ app, page }) => {
-  await openProfile(app);
+  await openCaptureSheet(app);
   const removeRateLimit = await limitUploadRate(page, 50_000);
   await startUpload(page, 60);
   await expect(getStatusTag(page, 'Uploading')).toBeVisible();
@@ -88,7 +89,7 @@ test('retries an upload after a restart without a new recording', async ({ app, 
 });
 
 test('leaves exactly one object after a replacement', async ({ app, page }) => {
-  const { uid } = await openProfile(app);
+  const { uid } = await openCaptureSheet(app);
   await uploadVideo(page, 20);
 
   await page.getByRole('button', { name: 'Re-record' }).click();
@@ -101,7 +102,7 @@ test('leaves exactly one object after a replacement', async ({ app, page }) => {
 });
 
 test('renews a playback URL that the storage server refuses', async ({ app, page }) => {
-  await openProfile(app);
+  await openCaptureSheet(app);
   await uploadVideo(page, 20);
 
   await page.route(/X-Amz-Signature/, (route) => route.fulfill({ status: 403 }), { times: 1 });
@@ -110,7 +111,7 @@ test('renews a playback URL that the storage server refuses', async ({ app, page
 });
 
 test('plays a video of the fake media store after a restart', async ({ app, page }) => {
-  await openProfile(app, 'fake');
+  await openCaptureSheet(app, 'fake');
   await uploadVideo(page, 20);
 
   await page.reload();

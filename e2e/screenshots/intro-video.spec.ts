@@ -20,7 +20,7 @@ async function openVideoStep(app: PreviewApp) {
 
 test('capture', async ({ app, page }) => {
   await openVideoStep(app);
-  await captureState('guide', page.getByText('Say hello'));
+  await captureState('guide', page.getByText('Your story in'));
 
   await chooseClip(page, createClip(10));
   await captureState('too-short', page.getByText('Video must be'));
@@ -75,6 +75,15 @@ test('upload', async ({ app, page }) => {
   await captureState('ready', getStatusTag(page, 'Ready'));
 });
 
+test('profile without a video', async ({ app, page }) => {
+  await app.signIn(await createCandidate(), '/profile');
+  await captureState('profile-empty', getButton(page, 'Add a video'));
+
+  await app.goOffline();
+  await getButton(page, 'Add a video').click();
+  await captureState('guide-sheet-offline', getButton(page, 'Record video'));
+});
+
 test('published video', async ({ app, page }) => {
   const candidate = await createCandidate();
   await createIntroVideo(candidate);
@@ -90,7 +99,10 @@ test('published video', async ({ app, page }) => {
 
   await page.reload();
   await getButton(page, 'Re-record').click();
-  await captureState('re-record', getButton(page, 'Keep this video'));
+  await captureState('re-record', getButton(page, 'Record video'));
+
+  await chooseClip(page, createClip(10));
+  await captureState('re-record-too-short', page.getByText('Video must be'));
 
   await chooseClip(page, createClip(30));
   await captureState('replacement', getButton(page, 'Use this video'));

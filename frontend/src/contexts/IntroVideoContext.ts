@@ -13,3 +13,7 @@ export function useIntroVideoWorkflow(): IntroVideoWorkflow {
 export function useVideoDraftState<Selection>(selectState: (state: DraftState) => Selection): Selection {
   return useStore(useIntroVideoWorkflow().store, selectState);
 }
+
+export function useIsPickerOpen(): boolean {
+  return useVideoDraftState((state) => state.activeSource !== null);
+}

@@ -5,7 +5,7 @@ import { renderApp, type TestApp } from '../support/renderApp';
 
 async function pressButton(name: string) {
   const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 async function openVideoStep() {
@@ -37,12 +37,18 @@ async function readVideoId(uid: string) {
   return (await readRecord('profiles', uid, profileSchema)).introVideoId;
 }
 
-async function openProfileWithVideo() {
+async function openCaptureSheet() {
   const candidate = await createCandidate();
   const app = await renderApp({ candidate, path: 'profile' });
+  await pressButton('Add a video');
+  return { uid: candidate.uid, app };
+}
+
+async function openProfileWithVideo() {
+  const { uid, app } = await openCaptureSheet();
   await uploadClip(app);
-  await waitForVideoStatuses(candidate.uid, ['ready']);
-  return { uid: candidate.uid, app, controls: app.services.videoControls };
+  await waitForVideoStatuses(uid, ['ready']);
+  return { uid, app, controls: app.services.videoControls };
 }
 
 async function failPlayback(positionSec: number) {
@@ -191,8 +197,7 @@ describe('playback', () => {
 
 describe('leaving the screen during an upload', () => {
   it('lets the upload finish', async () => {
-    const candidate = await createCandidate();
-    const app = await renderApp({ candidate, path: 'profile' });
+    const { app } = await openCaptureSheet();
     const { compress } = app.services.videoCompressor;
     let finishCompression = () => {};
     compress.mockImplementationOnce(
@@ -208,7 +213,7 @@ describe('leaving the screen during an upload', () => {
   });
 
   it('and signing out removes the clip from the device', async () => {
-    const app = await renderApp({ candidate: await createCandidate(), path: 'profile' });
+    const { app } = await openCaptureSheet();
     await startStalledUpload(app);
 
     await pressButton('Settings');

@@ -17,7 +17,7 @@ export async function createTestVideoWorkflow() {
   const options = {
     uid: 'maya',
     connectionStore: createStore<ConnectionState>(() => ({ isOffline: false, lastSyncedAt: null })),
-    onUploadEnd: jest.fn(),
+    notifyCandidate: jest.fn(),
     records: {
       createVideo: jest.fn(),
       saveStatus: jest.fn(),

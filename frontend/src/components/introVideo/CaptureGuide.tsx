@@ -3,7 +3,8 @@ import { Illustration } from '../ui/Illustration';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { CaptureActions } from './CaptureActions';
-import { DURATION_RANGE_TEXT } from './messages';
+import { CaptureProblemBanner } from './CaptureProblemBanner';
+import { AUDIENCE_TEXT, DURATION_RANGE_TEXT } from './messages';
 import { TalkingPoints } from './TalkingPoints';
 
 export function CaptureGuide(): ReactElement {
@@ -12,13 +13,14 @@ export function CaptureGuide(): ReactElement {
       <Stack gap="xs" align="center">
         <Illustration name="video" />
         <Text variant="cardTitle" align="center">
-          Say hello in {DURATION_RANGE_TEXT}
+          Your story in {DURATION_RANGE_TEXT}
         </Text>
         <Text variant="caption" color="textMuted" align="center">
-          Only companies you apply to can watch it.
+          {AUDIENCE_TEXT}
         </Text>
       </Stack>
       <TalkingPoints />
+      <CaptureProblemBanner />
       <CaptureActions />
     </Stack>
   );

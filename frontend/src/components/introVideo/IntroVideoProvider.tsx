@@ -10,7 +10,7 @@ import { useToast } from '../ui/ToastProvider';
 
 const TOAST_BY_STATUS = {
   ready: { message: 'Your intro video is on your profile', tone: 'success' },
-  failed: { message: "Your intro video wasn't uploaded", tone: 'danger' },
+  failed: { message: "Your intro video wasn't uploaded. Open Profile to see why.", tone: 'danger' },
 } as const;
 
 /** Mount it once per account, above the navigator. */
@@ -24,7 +24,7 @@ export function IntroVideoProvider({ children }: { children: ReactNode }): React
       storage: account.storage,
       connectionStore: account.connection.store,
       records: createVideoRecords(account),
-      onUploadEnd: (status) => showToast(TOAST_BY_STATUS[status]),
+      notifyCandidate: (status) => showToast(TOAST_BY_STATUS[status]),
     }),
   );
 

@@ -18,7 +18,10 @@ export function PublishedVideo({ video, isBeingReplaced }: PublishedVideoProps):
   const isWaiting = useIsEditPending(video.id);
   return (
     <>
-      <VideoHeading title="Intro video" status={isWaiting && isOffline ? 'waiting' : 'ready'} />
+      <VideoHeading
+        title={isBeingReplaced ? 'Current video' : 'Intro video'}
+        status={isWaiting && isOffline ? 'waiting' : 'ready'}
+      />
       <VideoPlayer
         key={video.id}
         videoName="intro video"

@@ -1,59 +1,48 @@
 import { useState, type ReactElement } from 'react';
-import { useIntroVideoWorkflow, useVideoDraftState } from '../../contexts/IntroVideoContext';
+import { useIntroVideoWorkflow, useIsPickerOpen } from '../../contexts/IntroVideoContext';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { Stack } from '../ui/Stack';
-import { Text } from '../ui/Text';
 import { ButtonRow } from './ButtonRow';
-import { CaptureActions } from './CaptureActions';
-import { TalkingPoints } from './TalkingPoints';
+import { CaptureProblemBanner } from './CaptureProblemBanner';
+import { CaptureSheet } from './CaptureSheet';
 
 export function PublishedVideoActions(): ReactElement {
   const workflow = useIntroVideoWorkflow();
-  const hasCaptureProblem = useVideoDraftState((state) => state.captureProblem !== null);
-  const [action, setAction] = useState<'re-record' | 'delete' | null>(null);
-
-  function cancelAction(): void {
-    workflow.dismissCaptureProblem();
-    setAction(null);
-  }
-
-  if (action === 're-record' || hasCaptureProblem) {
-    return (
-      <>
-        <Stack gap="xxs">
-          <Text variant="cardTitle">Record a new video</Text>
-          <Text variant="caption" color="textMuted">
-            This one stays on your profile until the new one is ready.
-          </Text>
-        </Stack>
-        <TalkingPoints />
-        <CaptureActions />
-        <Button label="Keep this video" variant="ghost" size="compact" onPress={cancelAction} />
-      </>
-    );
-  }
-
+  const isPickerOpen = useIsPickerOpen();
+  const [openSheet, setOpenSheet] = useState<'capture' | 'delete' | null>(null);
   return (
     <>
+      {openSheet !== 'capture' && <CaptureProblemBanner />}
       <ButtonRow>
-        <Button label="Re-record" variant="secondary" size="compact" onPress={() => setAction('re-record')} />
+        <Button
+          label="Re-record"
+          variant="secondary"
+          size="compact"
+          isLoading={isPickerOpen}
+          onPress={() => setOpenSheet('capture')}
+        />
         <Button
           label="Delete"
           aria-label="Delete intro video"
           variant="dangerGhost"
           size="compact"
-          onPress={() => setAction('delete')}
+          onPress={() => setOpenSheet('delete')}
         />
       </ButtonRow>
+      <CaptureSheet
+        isVisible={openSheet === 'capture'}
+        title="Record a new video"
+        message="Your current video stays until the new one is ready."
+        onClose={() => setOpenSheet(null)}
+      />
       <ConfirmSheet
-        isVisible={action === 'delete'}
+        isVisible={openSheet === 'delete'}
         isDestructive
         title="Delete your intro video?"
         message="Companies will no longer see it on your profile. You can't undo this."
         confirmLabel="Delete video"
         onConfirm={workflow.deleteVideo}
-        onClose={cancelAction}
+        onClose={() => setOpenSheet(null)}
       />
     </>
   );

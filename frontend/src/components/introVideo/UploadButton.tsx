@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useIntroVideoWorkflow, useVideoDraftState } from '../../contexts/IntroVideoContext';
+import { useIntroVideoWorkflow, useIsPickerOpen } from '../../contexts/IntroVideoContext';
 import { useIsOffline } from '../../data/core/useConnection';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
@@ -9,7 +9,7 @@ import { Stack } from '../ui/Stack';
 export function UploadButton({ label, icon }: { label: string; icon: IconName }): ReactElement {
   const workflow = useIntroVideoWorkflow();
   const isOffline = useIsOffline();
-  const isPickerOpen = useVideoDraftState((state) => state.activeSource !== null);
+  const isPickerOpen = useIsPickerOpen();
   return (
     <Stack gap="sm">
       {isOffline && <IconText icon="cloud-offline-outline" color="warning" text="Uploading needs a connection." />}

@@ -1,33 +1,38 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIntroVideoWorkflow, useVideoDraftState } from '../../contexts/IntroVideoContext';
+import { roomColors, spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { ProgressBar } from '../ui/ProgressBar';
-import { Row } from '../ui/Row';
-import { RowText } from '../ui/RowText';
+import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { useAnnouncement } from '../ui/useAnnouncement';
+import { VideoStage } from './VideoStage';
 
-const TEXT_BY_STATUS = {
-  processing: { title: 'Compressing your video', subtitle: 'Step 1 of 2' },
-  uploading: { title: 'Uploading your video', subtitle: 'Step 2 of 2' },
-};
+const TITLE_BY_STATUS = { processing: 'Compressing your video', uploading: 'Uploading your video' };
 
-export function UploadProgress({ status }: { status: keyof typeof TEXT_BY_STATUS }): ReactElement {
+export function UploadProgress({ status }: { status: keyof typeof TITLE_BY_STATUS }): ReactElement {
   const workflow = useIntroVideoWorkflow();
   const progressPercent = useVideoDraftState((state) => state.progressPercent);
-  const { title, subtitle } = TEXT_BY_STATUS[status];
+  const title = TITLE_BY_STATUS[status];
   useAnnouncement(title);
   return (
     <>
-      <Row>
-        <RowText title={title} subtitle={subtitle} />
-        <Text variant="heading" color="accent">
-          {progressPercent}%
-        </Text>
-      </Row>
-      <ProgressBar label={title} fraction={progressPercent / 100} />
-      <Text variant="caption" color="textMuted">
-        You can leave this screen. Keep Rolelight open until it finishes.
+      <VideoStage>
+        <Stack gap="lg" style={styles.progress}>
+          <Stack gap="xxs">
+            <Text variant="display" align="center" style={styles.percentage}>
+              {progressPercent}%
+            </Text>
+            <Text variant="bodyMedium" color="textMuted" align="center">
+              {title}
+            </Text>
+          </Stack>
+          <ProgressBar label={title} fraction={progressPercent / 100} />
+        </Stack>
+      </VideoStage>
+      <Text variant="caption" color="textMuted" align="center">
+        You can leave this screen, but keep the app open.
       </Text>
       <Button
         label="Cancel"
@@ -39,3 +44,8 @@ export function UploadProgress({ status }: { status: keyof typeof TEXT_BY_STATUS
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl, backgroundColor: roomColors.panel },
+  percentage: { fontVariant: ['tabular-nums'] },
+});

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useVideoDraftState } from '../../contexts/IntroVideoContext';
+import { useIsPickerOpen } from '../../contexts/IntroVideoContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { usePlayback } from './usePlayback';
 import { VideoPoster } from './VideoPoster';
@@ -18,7 +18,7 @@ interface VideoPlayerProps {
 /** Loads nothing until it is pressed. */
 export function VideoPlayer(props: VideoPlayerProps): ReactElement {
   const isFocused = useIsFocused();
-  const isPickerOpen = useVideoDraftState((state) => state.activeSource !== null);
+  const isPickerOpen = useIsPickerOpen();
   // Hidden screens stay mounted, and their player would keep the iOS audio session from an interview or a
   // recording. A change of key unmounts the player and shows the poster again.
   const visibility = isFocused && !isPickerOpen ? 'visible' : 'hidden';

@@ -31,8 +31,8 @@ export type VideoDraft = z.infer<typeof videoDraftSchema>;
 export class UploadError extends Error {
   readonly failure: UploadFailure;
 
-  constructor(failure: UploadFailure) {
-    super(`video upload ended with failure ${failure}`);
+  constructor(failure: UploadFailure, cause?: unknown) {
+    super(`video upload ended with failure ${failure}`, { cause });
     this.failure = failure;
   }
 }

@@ -42,9 +42,11 @@ export function createDraftFiles(
 
   async function compressClip(clip: Clip, onProgress: ProgressListener, signal: AbortSignal): Promise<VideoFile> {
     const original = await getOriginalFile(clip);
-    const outputUri = await videoCompressor.compress(original.uri, onProgress, signal).catch(() => null);
+    const outputUri = await videoCompressor.compress(original.uri, onProgress, signal).catch((error: unknown) => {
+      throw new UploadError('compression-failed', error);
+    });
     // After a failed export, iOS resolves with the original file, which may hold the candidate's location.
-    if (outputUri === null || signal.aborted || getFileName(outputUri) === getFileName(original.uri)) {
+    if (signal.aborted || getFileName(outputUri) === getFileName(original.uri)) {
       throw new UploadError('compression-failed');
     }
     return videoFiles.moveFile(outputUri, getCompressedPath(clip));

@@ -8,6 +8,9 @@ import type { UploadFailure, VideoDraft } from './draft';
 import type { DraftFiles } from './draftFiles';
 import { monitorTransfer } from './monitorTransfer';
 
+// These point to a defect or a configuration error instead of the candidate's network or clip.
+const REPORTED_FAILURES: UploadFailure[] = ['refused', 'compression-failed', 'unknown'];
+
 export interface UploadContext extends Pick<Services, 'mediaStore' | 'crashReporter'> {
   uid: string;
   draftFiles: DraftFiles;
@@ -45,10 +48,8 @@ export async function uploadDraft(
     );
     return { status: 'ready', media };
   } catch (error) {
-    if (error instanceof UploadError || error instanceof MediaStoreError) {
-      return { status: 'failed', failure: error.failure };
-    }
-    crashReporter.reportError(error);
-    return { status: 'failed', failure: 'unknown' };
+    const failure = error instanceof UploadError || error instanceof MediaStoreError ? error.failure : 'unknown';
+    if (!signal.aborted && REPORTED_FAILURES.includes(failure)) crashReporter.reportError(error);
+    return { status: 'failed', failure };
   }
 }

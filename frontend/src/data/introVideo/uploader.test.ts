@@ -80,11 +80,11 @@ describe('compression', () => {
   });
 
   it('accepts an original of 200 MB that compresses to 100 MB', async () => {
-    const { workflow, onUploadEnd } = await previewClip({ sizeBytes: 200_000_000 });
+    const { workflow, notifyCandidate } = await previewClip({ sizeBytes: 200_000_000 });
 
     await runUpload(workflow);
 
-    expect(onUploadEnd).toHaveBeenCalledWith('ready');
+    expect(notifyCandidate).toHaveBeenCalledWith('ready');
   });
 
   it('fails a compressed file of 101 MB', async () => {
@@ -159,6 +159,27 @@ describe('a transfer', () => {
     const restartedWorkflow = await restartWorkflow();
 
     expect(getDraft(restartedWorkflow)).toMatchObject({ status: 'failed', failure: 'interrupted' });
+  });
+});
+
+describe('the notification of a failure', () => {
+  it('is skipped while a view shows the failure', async () => {
+    const { workflow, notifyCandidate } = await startStalledUpload();
+    workflow.registerView();
+
+    await jest.runAllTimersAsync();
+
+    expect(notifyCandidate).not.toHaveBeenCalled();
+  });
+
+  it('is sent after the view was left', async () => {
+    const { workflow, notifyCandidate } = await startStalledUpload();
+    const unregisterView = workflow.registerView();
+    unregisterView();
+
+    await jest.runAllTimersAsync();
+
+    expect(notifyCandidate).toHaveBeenCalledWith('failed');
   });
 });
 

@@ -1,22 +1,30 @@
-import { useEventListener } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { useRef } from 'react';
+import { useVideoPlayer, VideoView, type VideoPlayerStatus } from 'expo-video';
+import { useEffect, useEffectEvent } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { VideoSurfaceProps } from './types';
 
 export function VideoSurface({ uri, accessibilityLabel, startPositionSec, onError }: VideoSurfaceProps): ReactElement {
   const player = useVideoPlayer(uri);
-  // `readyToPlay` repeats after every seek and buffering pause, so the start position is consumed once.
-  const pendingPositionSec = useRef<number | undefined>(startPositionSec);
+  const reportError = useEffectEvent(onError);
 
-  useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'error') onError(pendingPositionSec.current ?? player.currentTime);
-    if (status !== 'readyToPlay' || pendingPositionSec.current === undefined) return;
-    player.seekBy(pendingPositionSec.current);
-    player.play();
-    pendingPositionSec.current = undefined;
-  });
+  useEffect(() => {
+    let hasStarted = false;
+
+    // `readyToPlay` repeats after every seek and every pause for buffering.
+    function handleStatus(status: VideoPlayerStatus): void {
+      if (status === 'error') reportError(hasStarted ? player.currentTime : startPositionSec);
+      if (status !== 'readyToPlay' || hasStarted) return;
+      hasStarted = true;
+      player.seekBy(startPositionSec);
+      player.play();
+    }
+
+    const subscription = player.addListener('statusChange', ({ status }) => handleStatus(status));
+    // A local file can finish loading before this effect runs.
+    handleStatus(player.status);
+    return () => subscription.remove();
+  }, [player, startPositionSec]);
 
   return (
     <VideoView

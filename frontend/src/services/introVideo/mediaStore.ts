@@ -27,8 +27,8 @@ export type MediaStoreFailure = (typeof MEDIA_STORE_FAILURES)[number];
 export class MediaStoreError extends Error {
   readonly failure: MediaStoreFailure;
 
-  constructor(failure: MediaStoreFailure, message: string) {
-    super(message);
+  constructor(failure: MediaStoreFailure, message: string, cause?: unknown) {
+    super(message, { cause });
     this.failure = failure;
   }
 }

@@ -48,7 +48,7 @@ export function createS3MediaStore(functions: Functions, { getFileSize, uploadFi
       return await callFunction(functions, signMediaUrlContract, request);
     } catch (error) {
       if (!(error instanceof CallableError)) throw error;
-      throw new MediaStoreError(FAILURE_BY_REFUSAL_REASON[error.reason] ?? 'refused', error.message);
+      throw new MediaStoreError(FAILURE_BY_REFUSAL_REASON[error.reason] ?? 'refused', error.message, error.cause);
     }
   }
 
