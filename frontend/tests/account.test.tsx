@@ -1,3 +1,4 @@
+import { getAdminAuth } from '@rolelight/backend/src/shared/firebase';
 import {
   createApplication,
   createCandidate,
@@ -132,6 +133,17 @@ describe('account deletion', () => {
 
     await screen.findByText('Welcome back');
     expect(await readProfile(candidate)).toBeUndefined();
+  });
+
+  it('signs out when another device has deleted the account', async () => {
+    const candidate = await createCandidate();
+    await renderApp({ candidate });
+    await screen.findByText('Matched jobs');
+
+    await writeRecord('accountDeletions', { id: candidate.uid, expiresAt: Date.now() });
+    await getAdminAuth().deleteUser(candidate.uid);
+
+    expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
   });
 
   it('finishes an interrupted deletion after sign-in', async () => {

@@ -1,4 +1,4 @@
-import { accountDeletionSchema, deleteAccountContract, MINUTE_MS } from '@rolelight/domain';
+import { accountDeletionSchema, deleteAccountContract, MINUTE_MS, SECOND_MS } from '@rolelight/domain';
 import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { EmailAuthProvider, reauthenticateWithCredential, type Auth } from 'firebase/auth';
 import { useEffect } from 'react';
@@ -10,6 +10,8 @@ import { useResource } from './core/useResource';
 
 const MUTATION_KEY = [deleteAccountContract.name];
 const DELETION_TIMEOUT_MS = 2 * MINUTE_MS;
+// The function deletes the Auth user just after it sets the marker's `expiresAt`.
+const USER_RELOAD_DELAY_MS = 3 * SECOND_MS;
 
 const deletionMarkerResource = defineDocumentResource({
   key: 'accountDeletion',
@@ -18,18 +20,23 @@ const deletionMarkerResource = defineDocumentResource({
 });
 
 export function useAccountDeletionState(): 'none' | 'running' | 'interrupted' {
-  const { signOut } = useSession();
+  const { firebase } = useServices();
   const marker = useResource(deletionMarkerResource).data;
   const isRunningHere = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
-  const isFinished = Boolean(marker?.expiresAt);
+  const isDataDeleted = Boolean(marker?.expiresAt);
 
-  // A deletion that another device finished also removes this device's copy.
+  // Reloading a deleted user rejects and ends the session, which removes the account's data from a second device.
   useEffect(() => {
-    if (isFinished && !isRunningHere) void signOut();
-  }, [isFinished, isRunningHere, signOut]);
+    if (!isDataDeleted) return undefined;
+    const timeoutId = setTimeout(
+      () => firebase.auth.currentUser?.reload().catch(() => undefined),
+      USER_RELOAD_DELAY_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [firebase, isDataDeleted]);
 
   if (!marker) return 'none';
-  return isRunningHere || isFinished ? 'running' : 'interrupted';
+  return isRunningHere ? 'running' : 'interrupted';
 }
 
 async function confirmPassword({ currentUser }: Auth, password: string): Promise<void> {
