@@ -14,7 +14,7 @@ const storageServer = setUpStorageServer();
 async function openCaptureSheet(app: PreviewApp, mediaStore: 'fake' | 'production' = 'production') {
   const candidate = await createCandidate();
   await app.signIn(candidate, '/profile', { mediaStore });
-  await page.getByRole('button', { name: 'Add a video' }).click();
+  await app.page.getByRole('button', { name: 'Add a video' }).click();
   return candidate;
 }
 
