@@ -25,10 +25,10 @@ test('groups applications as active, offers and closed', async ({ app, page }) =
     ['Active 1', 'Web Developer'],
     ['Offers 1', 'Mobile Engineer'],
     ['Closed 1', 'Staff Engineer'],
-  ]) {
+  ] as const) {
     await page.getByRole('tab', { name: tabName }).click();
 
-    await expect(page.getByRole('button', { name: 'Kestrel Pay' })).toContainText(`${jobTitle}`);
+    await expect(page.getByRole('button', { name: 'Kestrel Pay' })).toContainText(jobTitle);
   }
 });
 

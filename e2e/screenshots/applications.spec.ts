@@ -24,6 +24,23 @@ test('empty tabs', async ({ app, page }) => {
   await captureAtText(page, "Couldn't find", 'interview-missing');
 });
 
+test('records that have not loaded', async ({ app, page }) => {
+  await app.signIn(await createCandidate(), '/applications');
+  await page.getByText('No applications yet').waitFor();
+  await app.stallTraffic();
+  await page.evaluate(() => {
+    const cacheKeys = Object.keys(localStorage).filter((key) => key.endsWith('cache/applications'));
+    cacheKeys.forEach((key) => localStorage.removeItem(key));
+  });
+
+  for (const tabPath of ['applications', 'interviews', 'feedback']) {
+    await app.open(`/${tabPath}`);
+    await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+    await captureScreen(page, `${tabPath}-loading`);
+    await captureAtText(page, 'Retry', `${tabPath}-error`);
+  }
+});
+
 test('applications', async ({ app, page }) => {
   const { candidate, shortlisted, offered, interested } = await createTypicalHistory();
   await app.signIn(candidate, '/applications');
@@ -101,7 +118,7 @@ test('longest content', async ({ app, page }) => {
   await app.open(`/applications/${application.id}`);
   await captureAtText(page, 'What happens next', 'application-longest');
   await app.open(`/interviews/${cancelledInterview.id}`);
-  await captureAtText(page, 'Outcome', 'interview-cancelled');
+  await captureAtText(page, 'Rescheduling by company', 'interview-cancelled');
   await app.open(`/feedback/${feedback.id}`);
   await captureAtText(page, 'See all feedback', 'feedback-detail-longest');
 });

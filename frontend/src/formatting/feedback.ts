@@ -1,6 +1,8 @@
 import type { CriterionScore, CriterionSummary } from '@rolelight/domain';
 import { formatCount } from './text';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export const CATEGORY_NAMES: Record<CriterionScore['category'], string> = {
   technical: 'Technical',
   soft: 'Soft skills',
@@ -12,7 +14,7 @@ export function formatAverage(average: number): string {
 }
 
 export function formatSampleCount({ samples }: CriterionSummary): string {
-  return formatCount(samples.length, 'score');
+  return formatCount(samples.length, 'score').replace(' ', NO_BREAK_SPACE);
 }
 
 /** `Up from 2 to 3 · 4 scores` */

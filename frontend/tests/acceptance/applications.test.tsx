@@ -160,7 +160,7 @@ describe('acceptance check 10: feedback after interview', () => {
 
     await createFeedback(secondInterview, { scores: buildCodingScores(5) });
 
-    expect(await screen.findByLabelText(/^Coding: average 3\.5 out of 5, 2 scores/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Coding: average 3\.5 out of 5, 2\sscores/)).toBeOnTheScreen();
   });
 });
 

@@ -1,18 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ApplicationProgress } from '@rolelight/domain';
 import type { ReactElement } from 'react';
 import { useIsEditPending } from '../../data/queue/useEditQueue';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { useAnnouncement } from '../ui/useAnnouncement';
+import { ApplicationActions } from './ApplicationActions';
 import { ApplicationHeading } from './ApplicationHeading';
 import { ApplicationStatusRow } from './ApplicationStatusRow';
 import { formatNextStep } from './statusTexts';
-import { WithdrawButton } from './WithdrawButton';
 
 export function ApplicationOverviewCard({
   progress,
@@ -21,7 +19,6 @@ export function ApplicationOverviewCard({
   progress: ApplicationProgress;
   now: number;
 }): ReactElement {
-  const navigation = useNavigation();
   const { application } = progress;
   const nextStep = useIsEditPending(application.id)
     ? `This change is saved on your phone. ${application.companyName} gets it as soon as you're online.`
@@ -37,15 +34,7 @@ export function ApplicationOverviewCard({
         <SectionLabel>What happens next</SectionLabel>
         <Text>{nextStep}</Text>
       </Stack>
-      <Stack gap="xs">
-        <Button
-          label="View job"
-          variant="secondary"
-          size="compact"
-          onPress={() => navigation.navigate('JobDetail', { jobId: application.jobId })}
-        />
-        <WithdrawButton application={application} />
-      </Stack>
+      <ApplicationActions application={application} />
     </Card>
   );
 }

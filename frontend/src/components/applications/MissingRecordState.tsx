@@ -1,18 +1,18 @@
-import { useIsFetching } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { useIsOffline, useRefresh } from '../../data/core/useConnection';
 import { ErrorState } from '../ui/ErrorState';
 import { Skeleton } from '../ui/Skeleton';
 
-/** A notification can open a record that the stored copy lacks, so it is missing only once the server has answered. */
+/** A notification can open a record that has not reached the stored copy, so this refreshes before it reports. */
 export function MissingRecordState({ title }: { title: string }): ReactElement {
   const isOffline = useIsOffline();
-  const isFetching = useIsFetching() > 0;
-  const { onRefresh } = useRefresh();
+  const { isRefreshing, onRefresh } = useRefresh();
+
+  useLayoutEffect(() => {
+    onRefresh();
+  }, [onRefresh]);
+
   if (isOffline) return <ErrorState kind="offline" onRetry={onRefresh} />;
-  return isFetching ? (
-    <Skeleton />
-  ) : (
-    <ErrorState title={title} message="It may belong to another account." onRetry={onRefresh} />
-  );
+  if (isRefreshing) return <Skeleton />;
+  return <ErrorState title={title} message="It may belong to another account." onRetry={onRefresh} />;
 }

@@ -10,11 +10,12 @@ import { ScoreRow } from './ScoreRow';
 
 export function CategoryScoresCard({ group }: { group: CategoryGroup<CriterionScore> }): ReactElement {
   const categoryName = CATEGORY_NAMES[group.category];
+  const scores = [...group.items].sort((first, second) => second.score - first.score);
   return (
     <Card role="group" aria-label={categoryName}>
       <SectionLabel>{categoryName}</SectionLabel>
       <DividedRows>
-        {group.items.map(({ id, criterion, score, note }) => (
+        {scores.map(({ id, criterion, score, note }) => (
           <Stack key={id} gap="xxs">
             <ScoreRow title={criterion.trim()} score={score} />
             {note ? (

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_RATING, type CriterionSummary } from '@rolelight/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { formatAverage, formatSampleCount } from '../../formatting/feedback';
-import { useTheme } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
@@ -28,6 +29,7 @@ export function CriterionBar({
     <Touchable
       aria-label={`${criterion}: average ${average} out of ${MAX_RATING}, ${sampleCount}${isFocusArea ? ', focus area' : ''}`}
       onPress={() => navigation.navigate('CriterionTrend', { category, criterion })}
+      style={styles.target}
     >
       <Stack gap="xs">
         <Row gap="xs">
@@ -53,3 +55,5 @@ export function CriterionBar({
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ target: { justifyContent: 'center', paddingVertical: spacing.xs } });

@@ -18,10 +18,12 @@ function formatOutcome({ status }: Interview): string {
   }
 }
 
-export function InterviewOutcomeCard({ entry: { interview, feedbackList } }: { entry: InterviewEntry }): ReactElement {
+export function InterviewOutcomeCard({ entry }: { entry: InterviewEntry }): ReactElement {
+  const { interview, application, feedbackList } = entry;
+  const isRescheduling = interview.status === 'cancelled' && application.status === 'shortlisted';
   return (
     <Card>
-      <SectionLabel>Outcome</SectionLabel>
+      <SectionLabel>{isRescheduling ? 'Rescheduling by company' : 'Outcome'}</SectionLabel>
       {feedbackList.length === 0 && <Text>{formatOutcome(interview)}</Text>}
       {feedbackList.map((feedback) => (
         <FeedbackLinkRow key={feedback.id} feedback={feedback} />

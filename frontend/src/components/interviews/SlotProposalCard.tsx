@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ApplicationHeading } from '../applications/ApplicationHeading';
 import { Card } from '../ui/Card';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { ReschedulingNotice } from './ReschedulingNotice';
 import { SlotPicker, type SlotPickerProps } from './SlotPicker';
 
@@ -11,12 +13,17 @@ interface SlotProposalCardProps extends SlotPickerProps {
 }
 
 export function SlotProposalCard({ proposal, now, onBooked, showsJob = false }: SlotProposalCardProps): ReactElement {
+  const navigation = useNavigation();
   const { application, options, cancellations } = proposal;
   const hasAcceptableSlot = options.some(({ isExpired }) => !isExpired);
   return (
     <Card>
       <SectionLabel>{hasAcceptableSlot ? 'Choose a time' : 'Waiting for new times'}</SectionLabel>
-      {showsJob && <ApplicationHeading application={application} />}
+      {showsJob && (
+        <Touchable onPress={() => navigation.navigate('ApplicationDetail', { applicationId: application.id })}>
+          <ApplicationHeading application={application} hasChevron />
+        </Touchable>
+      )}
       {cancellations.length > 0 && <ReschedulingNotice cancellations={cancellations} now={now} />}
       {/* The key resets the selection when a list recycles this card for another application. */}
       {hasAcceptableSlot && <SlotPicker key={application.id} proposal={proposal} now={now} onBooked={onBooked} />}

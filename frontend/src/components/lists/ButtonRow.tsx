@@ -1,16 +1,10 @@
-import { Children, type ReactElement } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../ui/Row';
 
 /** Shares the width between buttons, and stacks them when their labels do not fit on one line. */
-export function ButtonRow({ children }: { children: ReactElement[] }): ReactElement {
-  return (
-    <Row wrap>
-      {Children.map(children, (button) => (
-        <View style={styles.cell}>{button}</View>
-      ))}
-    </Row>
-  );
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return <Row wrap>{Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}</Row>;
 }
 
 const styles = StyleSheet.create({ cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' } });
