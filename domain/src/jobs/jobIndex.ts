@@ -32,7 +32,7 @@ export type JobIndexShard = z.infer<typeof jobIndexShardSchema>;
 
 export type JobSummary = Omit<Job, 'description' | 'status'>;
 
-// Positional, because field names would add about 60% to the size of the index.
+// Positional, in the order of `buildJobRow`, because field names would enlarge the index by more than half.
 const jobRowSchema = z.tuple([
   z.string(),
   z.string(),

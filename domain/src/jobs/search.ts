@@ -40,7 +40,7 @@ function buildJobText(job: CatalogueJob): string {
 const getJobText = memoizeFunction(buildJobText, new WeakMap());
 
 /**
- * Returns the searchable text of each job, in the order of `scoredJobs`: an array is three times faster to scan
+ * Returns the searchable text of each job, in the order of `scoredJobs`: an array is faster to scan
  * than a map. Built on first use, so call it before the first keystroke.
  */
 export const getSearchTexts = memoizeFunction(

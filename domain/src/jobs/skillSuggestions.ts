@@ -17,18 +17,20 @@ export function findCommonSpelling(catalogue: Catalogue, skillName: string): Voc
   return commonSkill && commonSkill.key !== normalizeName(skillName) ? commonSkill : null;
 }
 
+function findCommonSpellings(catalogue: Catalogue, skillNames: readonly string[]): VocabularySkill[] {
+  return skillNames.flatMap((skillName) => findCommonSpelling(catalogue, skillName) ?? []);
+}
+
 /** Orders by kind of match (alias or whole name, prefix, substring), then by frequency. */
 function findSkillsByText(catalogue: Catalogue, text: string): VocabularySkill[] {
   const vocabulary = getSkillVocabulary(catalogue);
   const variantKey = getVariantKey(text);
-  if (variantKey === '') return vocabulary.filter((skill) => skill.key.startsWith(text));
-
   const aliasKeys = getAliasKeys(variantKey);
-  const substringMatches = vocabulary.filter((skill) => skill.variantKey.includes(variantKey));
+  const prefix = normalizeName(text);
   return [
     ...vocabulary.filter((skill) => aliasKeys.includes(skill.variantKey)),
-    ...substringMatches.filter((skill) => skill.variantKey.startsWith(variantKey)),
-    ...substringMatches,
+    ...vocabulary.filter((skill) => skill.key.startsWith(prefix)),
+    ...vocabulary.filter((skill) => variantKey !== '' && skill.variantKey.includes(variantKey)),
   ];
 }
 
@@ -36,12 +38,11 @@ function findSkillsByText(catalogue: Catalogue, text: string): VocabularySkill[]
 function findRelatedSkills(catalogue: Catalogue, heldKeys: ReadonlySet<string>): VocabularySkill[] {
   const weightsByKey = new Map<string, number>();
   for (const job of catalogue.jobs) {
-    const heldCount = job.primarySkillKeys.filter((key) => heldKeys.has(key)).length;
+    const skillKeys = job.primarySkillKeys.concat(job.secondarySkillKeys);
+    const heldCount = skillKeys.filter((key) => heldKeys.has(key)).length;
     if (heldCount === 0) continue;
-    // Squared, so that jobs close to the whole profile outweigh those that share one common skill with it.
-    job.primarySkillKeys
-      .concat(job.secondarySkillKeys)
-      .forEach((key) => incrementCount(weightsByKey, key, heldCount ** 2));
+    // Cubed, so that jobs close to the whole profile outweigh those that share one common skill with it.
+    skillKeys.forEach((key) => incrementCount(weightsByKey, key, heldCount ** 3));
   }
   return getSkillVocabulary(catalogue)
     .filter((skill) => isLearnableSkill(skill.key))
@@ -55,10 +56,8 @@ export function suggestSkills(catalogue: Catalogue, text: string, heldNames: rea
   const heldKeys = new Set(getNameKeys(heldNames));
   const skills =
     text.trim() === ''
-      ? heldNames
-          .flatMap((name) => findCommonSpelling(catalogue, name) ?? [])
-          .concat(findRelatedSkills(catalogue, heldKeys))
-      : findSkillsByText(catalogue, text.trim());
+      ? [...findCommonSpellings(catalogue, heldNames), ...findRelatedSkills(catalogue, heldKeys)]
+      : findSkillsByText(catalogue, text);
 
   const suggestions: SkillSuggestion[] = [];
   const seenVariantKeys = new Set<string>();
