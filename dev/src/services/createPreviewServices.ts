@@ -20,7 +20,7 @@ export async function createPreviewServices(): Promise<Services> {
   };
   return {
     ...coreServices,
-    ...createPreviewCalendarServices(coreServices),
+    ...createPreviewCalendarServices(),
     ...createPreviewDocumentServices(coreServices),
     ...createPreviewNotificationServices(),
     ...(await createPreviewIntroVideoServices(coreServices)),

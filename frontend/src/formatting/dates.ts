@@ -1,8 +1,7 @@
-import { DAY_MS, getEndTime, HOUR_MS, MINUTE_MS, SECOND_MS, type TimeSpan } from '@rolelight/domain';
+import { DAY_MS, getEndTime, HOUR_MS, MINUTE_MS, MONTH_NAMES, SECOND_MS, type TimeSpan } from '@rolelight/domain';
 
 // Hermes delegates Intl to the operating system, which is slow per call and words dates differently per platform.
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-export const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
 // Each locale abbreviates only its own region's zones (EDT, CET, IST, AEST) and prints the others as GMT offsets.
 const TIME_ZONE_LOCALES = ['en-US', 'en-GB', 'en-IN', 'en-AU'];

@@ -21,10 +21,10 @@ export function createTestServices(deviceServices: DeviceServices) {
   };
   return {
     ...coreServices,
-    ...createTestCalendarServices(coreServices),
+    ...createTestCalendarServices(),
     ...createTestDocumentServices(coreServices),
     ...createTestIntroVideoServices(coreServices),
-    ...createTestNotificationServices(coreServices),
+    ...createTestNotificationServices(),
     ...createTestRoomServices(coreServices),
   };
 }

@@ -1,8 +1,7 @@
 import type { CalendarServices } from '@rolelight/frontend/src/services/calendar/types';
-import type { CoreServices } from '@rolelight/frontend/src/services/core/types';
 
 /** A browser has no calendar, so the event is written to its console. */
-export function createPreviewCalendarServices(_coreServices: CoreServices): CalendarServices {
+export function createPreviewCalendarServices(): CalendarServices {
   return {
     calendar: {
       async addEvent(event) {
