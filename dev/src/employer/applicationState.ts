@@ -27,7 +27,7 @@ async function findInterviewAwaitingFeedback(interviews: Interview[]): Promise<I
   return undefined;
 }
 
-export async function readApplicationState(application: Application): Promise<ApplicationState> {
+async function readApplicationState(application: Application): Promise<ApplicationState> {
   const [slots, interviews] = await Promise.all([
     queryRecords('slots', { applicationId: application.id }, slotSchema),
     queryRecords('interviews', { applicationId: application.id }, interviewSchema),
@@ -36,7 +36,7 @@ export async function readApplicationState(application: Application): Promise<Ap
   return {
     application,
     openSlots: slots
-      .filter(({ id, status }) => status === 'proposed' || id === pendingInterview?.slotId)
+      .filter(({ id, status }) => status === 'proposed' || (status === 'accepted' && id === pendingInterview?.slotId))
       .sort((first, second) => first.startAt - second.startAt),
     pendingInterview,
     interviewAwaitingFeedback: await findInterviewAwaitingFeedback(interviews),

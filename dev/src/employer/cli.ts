@@ -8,7 +8,7 @@ import { LOOPBACK_HOST, SUITE_PORTS } from '../emulators/suites';
 import { createCompanyUser } from '../fixtures';
 import { cancelSlot, closeJob } from './actions';
 import { APPLICATION_COMMANDS, runApplicationCommand } from './applicationCommands';
-import { findApplication, listApplicationStates, readApplicationState } from './applicationState';
+import { findApplication, listApplicationStates } from './applicationState';
 import { formatApplicationState } from './formatApplicationState';
 import { importJobs } from './importJobs';
 import { parseTimeSpan } from './slotTimes';
@@ -55,7 +55,7 @@ function addApplicationCommands(program: Command): void {
     command.action(async (idFragment: string, options: { at?: string[] }) => {
       const timeSpans = options.at?.map((text) => parseTimeSpan(text, Date.now()));
       await runApplicationCommand(name, idFragment, { timeSpans });
-      console.log(formatApplicationState(await readApplicationState(await findApplication(idFragment))));
+      console.log(`Done: ${label}`);
     });
   }
 }
