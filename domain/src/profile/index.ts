@@ -16,3 +16,4 @@ export * from './phoneNumbers';
 export * from './salaryAmounts';
 export * from './setupSteps';
 export * from './skills';
+export { normalizeLine } from './text';

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { PROFILE_LIMITS } from '../../records';
 import type { Experience } from '../../records';
-import { createTextSchema } from '../basics';
 import { buildCalendarDate, getYearAndMonth } from '../calendarDates';
 import type { ExperiencePeriod } from '../experienceMonths';
 import { parseDecimal } from '../numbers';
+import { getMaxLengthMessage } from '../text';
 import { addFieldIssues, createEntryNameSchema, getYearError } from './fields';
 
 export type ExperienceFields = Omit<Experience, 'id'>;
@@ -51,6 +51,7 @@ function getPeriodErrors(values: PeriodValues, now: number): Record<string, stri
 }
 
 export function createExperienceFormSchema(now: number): z.ZodType<ExperienceFields, ExperienceFormValues> {
+  const { descriptionMaxLength } = PROFILE_LIMITS;
   return z
     .object({
       role: createEntryNameSchema('Enter your job title'),
@@ -60,7 +61,7 @@ export function createExperienceFormSchema(now: number): z.ZodType<ExperienceFie
       current: z.boolean(),
       endMonth: z.string(),
       endYear: z.string(),
-      description: createTextSchema(PROFILE_LIMITS.descriptionMaxLength),
+      description: z.string().trim().max(descriptionMaxLength, getMaxLengthMessage(descriptionMaxLength)),
     })
     .superRefine((values, context) => addFieldIssues(context, getPeriodErrors(values, now)))
     .transform(({ role, company, description, ...period }) => ({ role, company, description, ...buildPeriod(period) }));

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { PROFILE_LIMITS } from '../../records';
-import { createTextSchema } from '../basics';
 import { EARLIEST_YEAR } from '../calendarDates';
 import { isIntegerInRange, parseDecimal } from '../numbers';
+import { createLineSchema } from '../text';
 
 // A signed contract can start next year, and a degree or a fixed-term role can end years from now.
 const MAX_YEARS_AHEAD = { start: 1, end: 10 };
 
 export function createEntryNameSchema(requiredMessage: string): z.ZodString {
-  return createTextSchema(PROFILE_LIMITS.entryNameMaxLength).min(1, requiredMessage);
+  return createLineSchema(PROFILE_LIMITS.entryNameMaxLength).min(1, requiredMessage);
 }
 
 /** Parses a whole number from 0 to `max`. Empty text is 0. */

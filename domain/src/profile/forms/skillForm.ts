@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { PROFILE_LIMITS, skillSchema } from '../../records';
 import type { Skill } from '../../records';
-import { createTextSchema } from '../basics';
 import { parseDecimal } from '../numbers';
 import { canAddSkill, hasSkillNamed, SKILL_COUNT_LIMITS } from '../skills';
 import type { SkillLevel, SkillProficiency } from '../skills';
+import { createLineSchema } from '../text';
 
 export type SkillFields = Omit<Skill, 'id'>;
 export type ProficiencyFormValues = { level: SkillLevel; years: string };
@@ -37,7 +37,7 @@ export function createSkillFormSchema(
   otherSkills: Pick<Skill, 'name' | 'kind'>[],
 ): z.ZodType<SkillFields, SkillFormValues> {
   return proficiencyFormSchema.extend({
-    name: createTextSchema(PROFILE_LIMITS.skillNameMaxLength)
+    name: createLineSchema(PROFILE_LIMITS.skillNameMaxLength)
       .min(1, 'Enter a skill')
       .refine((name) => !hasSkillNamed(otherSkills, name), 'Skill already added'),
     kind: skillSchema.shape.kind.superRefine((kind, context) => {

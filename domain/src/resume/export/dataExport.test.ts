@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { validate } from '@jsonresume/schema';
 import fc from 'fast-check';
 import { normalizeName } from '../../common';
-import { DEFAULT_PROFICIENCY, toCalendarDate } from '../../profile';
+import { DEFAULT_PROFICIENCY, normalizeLine, toCalendarDate } from '../../profile';
 import { BLANK_PROFILE_FIELDS } from '../../records';
 import type { ProfileFields } from '../../records';
 import { buildImportChanges } from '../import/changes';
@@ -14,10 +14,10 @@ const NOW = Date.parse('2027-01-08T12:00:00Z');
 const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 200 };
 const NO_RECORDS = { salary: null, applications: [], notes: [], slots: [], interviews: [], feedback: [], jobMarks: [] };
 
-function createTextArbitrary(minLength: number, maxLength: number) {
+function createLineArbitrary(minLength: number, maxLength: number) {
   return fc
     .oneof(fc.string({ maxLength }), fc.string({ unit: 'grapheme' }))
-    .map((text) => text.trim())
+    .map(normalizeLine)
     .filter((text) => [...text].length >= minLength && text.length <= maxLength);
 }
 
@@ -25,7 +25,7 @@ function indexEntries<Entry>(entries: Entry[]) {
   return Object.fromEntries(entries.map((entry, index) => [`id${index}`, { ...entry, id: `id${index}` }]));
 }
 
-const nameArbitrary = createTextArbitrary(1, 80);
+const nameArbitrary = createLineArbitrary(1, 80);
 const dateArbitrary = fc.integer({ min: 0, max: NOW }).map(toCalendarDate);
 
 const skillsArbitrary = fc
@@ -50,7 +50,7 @@ const experienceArbitrary = fc
   .record({
     company: nameArbitrary,
     role: nameArbitrary,
-    description: createTextArbitrary(0, 2000),
+    description: fc.array(nameArbitrary).map((lines) => lines.join('\n')),
     startDate: dateArbitrary,
     endDate: fc.option(dateArbitrary),
   })
@@ -66,8 +66,8 @@ const educationArbitrary = fc.record({
 
 const profileArbitrary: fc.Arbitrary<ProfileFields> = fc
   .record({
-    fullName: createTextArbitrary(2, 80),
-    headline: createTextArbitrary(0, 120),
+    fullName: createLineArbitrary(2, 80),
+    headline: createLineArbitrary(0, 120),
     email: fc.emailAddress(),
     phone: fc.constantFrom('+442079460958', '+12065550142', '+919876543210'),
     city: nameArbitrary,

@@ -34,9 +34,10 @@ export function listHeaderCandidates(text: string): CsvHeader[] {
   });
 }
 
+/** False for an empty row, a ruled line and a repeated header. */
 function isDataRow(cells: string[], { columnKeys }: CsvHeader): boolean {
   const rowKey = cells.map(toColumnKey).join('');
-  return rowKey !== '' && rowKey !== columnKeys.join('');
+  return /[\p{L}\p{N}]/u.test(rowKey) && rowKey !== columnKeys.join('');
 }
 
 function getRowDefect(cells: string[], header: CsvHeader, hasQuoteError: boolean): string | undefined {

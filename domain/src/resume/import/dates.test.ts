@@ -23,8 +23,8 @@ it.each(['15/04/2017', '4/15/2017'])('finds the day in %j', (text) => {
   expect(parseImportedDate(text).date).toBe('2017-04-15');
 });
 
-it('reports that a bare year has no month', () => {
-  expect(parseImportedDate('2015')).toEqual({ date: '2015-01-01', hasMonth: false });
+it.each(['2015', '2,015', '2015.0', '２０１５'])('reads %j as a year without a month', (text) => {
+  expect(parseImportedDate(text)).toEqual({ date: '2015-01-01', hasMonth: false });
 });
 
 it('refuses a date whose day and month could be swapped', () => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { buildCalendarDate, EARLIEST_YEAR } from '../../profile';
+import { buildCalendarDate, EARLIEST_YEAR, normalizeDigits } from '../../profile';
 import { ImportError } from './importedProfile';
 
 const LATEST_YEAR = 2099;
@@ -22,6 +22,8 @@ const MONTH_SPELLINGS = [
 
 const TIME_PATTERN = /(t|,? )\d{1,2}:\d{2}.*$/;
 const ORDINAL_SUFFIX_PATTERN = /(\d)(st|nd|rd|th)\b/;
+// A year in a column that is formatted as numbers: 2,017 or 2017.0.
+const FORMATTED_YEAR_PATTERN = /^([12])[,. ]?(\d{3})(?:[.,]0+)?$/;
 const ONGOING_PATTERN = /^(|present|current|currently|now|today|ongoing|till date|to date)$/i;
 
 /** Keyed by layout, in which `Y` is four digits, `n` is one or two digits and `M` is a month's name. */
@@ -70,7 +72,11 @@ function expandYear(year: number): number {
 
 /** Throws an ImportError when `text` is not a date or is ambiguous. */
 export function parseImportedDate(text: string): ImportedDate {
-  const dateText = text.normalize('NFC').toLowerCase().replace(TIME_PATTERN, '').replace(ORDINAL_SUFFIX_PATTERN, '$1');
+  const dateText = normalizeDigits(text)
+    .toLowerCase()
+    .replace(FORMATTED_YEAR_PATTERN, '$1$2')
+    .replace(TIME_PATTERN, '')
+    .replace(ORDINAL_SUFFIX_PATTERN, '$1');
   const tokens = dateText.match(/\d+|[^\d\s.,/'’-]+/g) ?? [];
   const values = tokens.map(parseToken);
   const layout = tokens.map(getLayoutSymbol).join('');

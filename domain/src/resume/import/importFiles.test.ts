@@ -31,6 +31,8 @@ describe('a CSV file', () => {
     ['tabs', POSITIONS.replaceAll(',', '\t')],
     ['an upper-case header', `${HEADER.toUpperCase()}\n${ROW}`],
     ['notes above the header', `Notes:\n"Exported today, in full."\n\n${POSITIONS}`],
+    ['a no-break space', POSITIONS.replace('Müller AG', 'Müller\u00a0AG')],
+    ['a ruled line', `${HEADER}\n-----\n${ROW}`],
     ['empty rows', `${HEADER}\n,,,,,\n${ROW}\n\n`],
   ])('is read with %s', async (_description, content) => {
     expect(await parseFile('export (1).csv', content)).toMatchObject({ experience: [EXPECTED_ROLE], notices: [] });

@@ -1,4 +1,4 @@
-import { buildCalendarDate, getYearAndMonth, MONTHS_PER_YEAR } from '../../profile';
+import { buildCalendarDate, getYearAndMonth, MONTHS_PER_YEAR, normalizeLine } from '../../profile';
 import type { EducationFields, ExperienceFields } from '../../profile';
 import { PROFILE_LIMITS } from '../../records';
 import { parseImportedDate, parseImportedEndDate } from './dates';
@@ -16,9 +16,13 @@ export function truncateText(text: string, maxLength: number): string {
   return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
 }
 
-export function fitText(text: string, label: string, maxLength: number, reportChange: ChangeReporter): string {
+function fitText(text: string, label: string, maxLength: number, reportChange: ChangeReporter): string {
   if (text.length > maxLength) reportChange('shortened', `The ${label} was cut to ${maxLength} characters.`);
   return truncateText(text, maxLength);
+}
+
+export function fitLine(text: string, label: string, maxLength: number, reportChange: ChangeReporter): string {
+  return fitText(requireText(normalizeLine(text), label), label, maxLength, reportChange);
 }
 
 function requireText(text: string, label: string): string {
@@ -27,7 +31,7 @@ function requireText(text: string, label: string): string {
 }
 
 function validateName(text: string, label: string, reportChange: ChangeReporter): string {
-  return fitText(requireText(text, label), label, PROFILE_LIMITS.entryNameMaxLength, reportChange);
+  return fitLine(text, label, PROFILE_LIMITS.entryNameMaxLength, reportChange);
 }
 
 function getYear({ date }: ImportedDate): number {
@@ -35,7 +39,7 @@ function getYear({ date }: ImportedDate): number {
 }
 
 export function validateSkill(skill: ImportedSkill, reportChange: ChangeReporter): ImportedSkill {
-  return { ...skill, name: fitText(skill.name, 'name', PROFILE_LIMITS.skillNameMaxLength, reportChange) };
+  return { ...skill, name: fitLine(skill.name, 'name', PROFILE_LIMITS.skillNameMaxLength, reportChange) };
 }
 
 function resolveEndDate(start: ImportedDate, end: ImportedDate): string {

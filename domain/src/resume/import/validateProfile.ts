@@ -5,7 +5,7 @@ import { PROFILE_LIMITS } from '../../records';
 import { buildSkipNotice, ImportError } from './importedProfile';
 import type { ImportedProfile, ImportNotice } from './importedProfile';
 import type { SourceBasics, SourceProfile } from './sourceProfile';
-import { fitText, truncateText, validateEducation, validateExperience, validateSkill } from './validateEntries';
+import { fitLine, truncateText, validateEducation, validateExperience, validateSkill } from './validateEntries';
 import type { ChangeReporter } from './validateEntries';
 
 const MAX_ENTRY_COUNT = 300;
@@ -17,15 +17,15 @@ function rejectValue(reason: string): never {
 
 const BASICS_VALIDATORS: Record<keyof Basics, (source: SourceBasics, reportChange: ChangeReporter) => string> = {
   fullName: ({ fullName }, reportChange) =>
-    basicsSchema.shape.fullName.safeParse(fitText(fullName, 'name', PROFILE_LIMITS.fullNameMaxLength, reportChange))
+    basicsSchema.shape.fullName.safeParse(fitLine(fullName, 'name', PROFILE_LIMITS.fullNameMaxLength, reportChange))
       .data ?? rejectValue(`"${fullName}" is too short.`),
   headline: ({ headline }, reportChange) =>
-    fitText(headline, 'headline', PROFILE_LIMITS.headlineMaxLength, reportChange),
+    fitLine(headline, 'headline', PROFILE_LIMITS.headlineMaxLength, reportChange),
   email: ({ email }) =>
     basicsSchema.shape.email.safeParse(email).data ?? rejectValue(`"${email}" isn't an e-mail address.`),
   phone: ({ phone, countryCode }) =>
     parsePhoneNumber(phone, countryCode) ?? rejectValue(`"${phone}" isn't a valid number with a country code.`),
-  city: ({ city }, reportChange) => fitText(city, 'city', PROFILE_LIMITS.cityMaxLength, reportChange),
+  city: ({ city }, reportChange) => fitLine(city, 'city', PROFILE_LIMITS.cityMaxLength, reportChange),
 };
 
 /** Returns undefined for a skipped value, whose reason replaces its other notices. */

@@ -5,11 +5,11 @@ import { Row } from '../ui/Row';
 
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Row wrap style={styles.row}>
+    <Row wrap gap="none" style={styles.row}>
       {children}
     </Row>
   );
 }
 
 // A chip's touch target is taller than the chip, which already separates the lines.
-const styles = StyleSheet.create({ row: { rowGap: spacing.none } });
+const styles = StyleSheet.create({ row: { columnGap: spacing.sm } });

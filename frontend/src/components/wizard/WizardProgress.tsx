@@ -16,7 +16,7 @@ export function WizardProgress({ step, completeness }: { step: SetupStep; comple
   useAnnouncement(stepText);
   return (
     <Stack gap="sm">
-      <Row wrap justify="space-between" style={styles.labels}>
+      <Row wrap gap="none" justify="space-between" style={styles.labels}>
         <Text variant="caption" color="onHeaderMuted">
           {stepText}
         </Text>
@@ -29,4 +29,4 @@ export function WizardProgress({ step, completeness }: { step: SetupStep; comple
   );
 }
 
-const styles = StyleSheet.create({ labels: { rowGap: spacing.none } });
+const styles = StyleSheet.create({ labels: { columnGap: spacing.sm } });

@@ -40,7 +40,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
       headerRight={<IconButton icon="settings-outline" label="Settings" color="onHeader" onPress={openSettings} />}
     >
       <CompletenessCard profile={profile} />
-      <IntroVideoSection />
+      <IntroVideoSection isCompact />
       <CareerCards profile={profile} />
       <PreferencesCard profile={profile} />
       <BasicsCard basics={profile} />

@@ -35,15 +35,14 @@ export function ProfileImportScreen({ navigation }: StackScreenProps<'ProfileImp
   if (review && !isReviewEmpty(review)) return <ImportReviewView initialReview={review} onClose={navigation.goBack} />;
 
   const footer = (
-    <>
+    <Button icon="folder-open-outline" label="Choose a file" isLoading={isPending} onPress={chooseFiles} />
+  );
+  return (
+    // The key scrolls back to the top, where a new error appears.
+    <Screen key={error?.message} title="Import your profile" onBack={navigation.goBack} footer={footer}>
       {error && (
         <Banner tone="danger" message={error instanceof ImportError ? error.message : UNREADABLE_FILE_MESSAGE} />
       )}
-      <Button icon="folder-open-outline" label="Choose a file" isLoading={isPending} onPress={chooseFiles} />
-    </>
-  );
-  return (
-    <Screen title="Import your profile" onBack={navigation.goBack} footer={footer}>
       {review ? (
         <>
           <EmptyState

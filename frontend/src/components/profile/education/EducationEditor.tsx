@@ -3,8 +3,8 @@ import type { ProfileFields } from '@rolelight/domain';
 import type { ReactElement } from 'react';
 import { Card } from '../../ui/Card';
 import { SectionLabel } from '../../ui/SectionLabel';
-import { Text } from '../../ui/Text';
 import { AddEntryButton } from '../AddEntryButton';
+import { EmptyListHint } from '../EmptyListHint';
 import { EntryList } from '../EntryList';
 import { FormSheet } from '../forms/FormSheet';
 import { useEntrySheet } from '../useEntrySheet';
@@ -21,7 +21,10 @@ export function EducationEditor({ profile }: { profile: ProfileFields }): ReactE
       <Card>
         <SectionLabel>Qualifications</SectionLabel>
         {entries.length === 0 && (
-          <Text color="textMuted">Degrees, school diplomas, apprenticeships and courses all count.</Text>
+          <EmptyListHint
+            illustration="document"
+            message="Degrees, school diplomas, apprenticeships and courses all count."
+          />
         )}
         <EntryList entries={entries} onSelect={sheet.openEntry} />
         <AddEntryButton

@@ -5,8 +5,8 @@ import { useProfileEditor } from '../../../data/profile';
 import { Card } from '../../ui/Card';
 import { RadioRow } from '../../ui/RadioRow';
 import { SectionLabel } from '../../ui/SectionLabel';
-import { Text } from '../../ui/Text';
 import { AddEntryButton } from '../AddEntryButton';
+import { EmptyListHint } from '../EmptyListHint';
 import { EntryList } from '../EntryList';
 import { FormSheet } from '../forms/FormSheet';
 import { PendingChangeTag } from '../PendingChangeTag';
@@ -25,7 +25,9 @@ export function ExperienceEditor({ profile }: { profile: ProfileFields }): React
     <>
       <Card>
         <SectionLabel>Roles</SectionLabel>
-        {roles.length === 0 && <Text color="textMuted">Jobs, internships and freelance work all count.</Text>}
+        {roles.length === 0 && (
+          <EmptyListHint illustration="jobs" message="Jobs, internships and freelance work all count." />
+        )}
         <EntryList entries={roles} onSelect={sheet.openEntry} />
         <AddEntryButton
           label="Add a role"

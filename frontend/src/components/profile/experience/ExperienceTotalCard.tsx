@@ -35,7 +35,7 @@ export function ExperienceTotalCard({ profile }: { profile: ProfileFields }): Re
         <PendingChangeTag keys={['experienceMonthsOverride']} />
       </Row>
       <Text variant="caption" color="textMuted">
-        {isOverridden ? 'Set by you.' : 'Counted from your roles, overlaps once.'} Jobs compare it with their range.
+        {isOverridden ? 'Set by you.' : 'Added up from your roles.'} It counts towards your match scores.
       </Text>
       {isOverridden && (
         <Button

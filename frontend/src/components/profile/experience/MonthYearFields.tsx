@@ -1,10 +1,9 @@
 import { MONTH_NAMES } from '@rolelight/domain';
 import type { ExperienceFields, ExperienceFormValues } from '@rolelight/domain';
-import { useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { Control } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { Row } from '../../ui/Row';
 import { SelectField } from '../../ui/SelectField';
 import { Stack } from '../../ui/Stack';
@@ -21,13 +20,11 @@ interface MonthYearFieldsProps {
 export function MonthYearFields({ control, boundary }: MonthYearFieldsProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { field, fieldState } = useController({ control, name: `${boundary}Month` });
-  const { value: month, onChange } = field;
+  const { value: month, onChange, ref: registerControl } = field;
   const monthLabel = `${BOUNDARY_LABELS[boundary]} month`;
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
+  const openSheet = (): void => setIsSheetVisible(true);
+  // A failed submit focuses the first invalid field, which may be scrolled out of view.
+  useImperativeHandle(registerControl, () => ({ focus: openSheet }));
 
   function selectMonth(selectedMonth: string): void {
     onChange(selectedMonth);

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import type { Ref } from 'react';
 import { useForm } from 'react-hook-form';
-import type { Control, FieldPath, FieldPathValue, FieldValues } from 'react-hook-form';
+import type { Control, FieldErrors, FieldPath, FieldPathValue, FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { z } from 'zod';
 import { useFormDraft } from '../../../data/drafts';
@@ -57,8 +57,13 @@ export function useDraftForm<Values extends FieldValues, Output>({
   save,
 }: DraftFormOptions<Values, Output>): DraftForm<Values, Output> {
   const draft = useFormDraft(draftKey, changedFieldsSchema);
+  const isSaved = useRef(false);
   const [restoredFields, setRestoredFields] = useState(draft.draftValues ?? {});
-  const { control, setFocus, setValue, handleSubmit, getValues, reset, subscribe } = useForm<Values, unknown, Output>({
+  const { control, setFocus, setValue, handleSubmit, getValues, reset, subscribe, trigger } = useForm<
+    Values,
+    unknown,
+    Output
+  >({
     values: savedValues,
     resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(schema),
@@ -71,16 +76,25 @@ export function useDraftForm<Values extends FieldValues, Output>({
   useEffect(() => showFields(restoredFields), [restoredFields]);
 
   const getChangedFields = (): FieldValues => pickChangedFields(getValues(), savedValues);
-  const saveDraft = useEffectEvent(() => draft.saveDraft(getChangedFields()));
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ type }) => type === 'change' && saveDraft() }),
-    [subscribe],
-  );
+  const handleChange = useEffectEvent((errors: FieldErrors<Values> = {}) => {
+    draft.saveDraft(getChangedFields());
+    // A change can correct another field's error, such as the country of a phone number.
+    const invalidFieldNames = Object.keys(errors) as FieldPath<Values>[];
+    if (invalidFieldNames.length > 0) void trigger(invalidFieldNames);
+  });
+  useEffect(() => {
+    const formState = { values: true };
+    return subscribe({ formState, callback: ({ type, errors }) => type === 'change' && handleChange(errors) });
+  }, [subscribe]);
 
-  const submit = handleSubmit(async (output) => {
+  async function saveOnce(output: Output): Promise<void> {
+    // Every form closes after saving, and a second tap can arrive before it has.
+    if (isSaved.current) return;
+    isSaved.current = true;
     await save(output, draft.submitDraft(getChangedFields()));
     onSaved();
-  }, playErrorHaptic);
+  }
+  const submit = (): Promise<void> => handleSubmit(saveOnce, playErrorHaptic)();
   useImperativeHandle(ref, () => ({ submit }));
 
   function discardDraft(): void {

@@ -9,6 +9,7 @@ export function BasicsCard({ basics }: { basics: Basics }): ReactElement {
   return (
     <SectionCard section="basics">
       <DetailRow label={BASICS_LABELS.fullName} value={basics.fullName} />
+      <DetailRow label={BASICS_LABELS.headline} value={basics.headline || 'Not set'} />
       <DetailRow label={BASICS_LABELS.email} value={basics.email} />
       <DetailRow label={BASICS_LABELS.phone} value={formatPhoneNumber(basics.phone)} />
       <DetailRow label={BASICS_LABELS.city} value={basics.city} />

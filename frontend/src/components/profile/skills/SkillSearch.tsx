@@ -1,7 +1,6 @@
 import { hasSkillNamed, PROFILE_LIMITS } from '@rolelight/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { useSkillSuggestions } from '../../../data/jobs/suggestions';
 import { Chip } from '../../ui/Chip';
 import { SearchField } from '../../ui/SearchField';
@@ -19,7 +18,6 @@ export function SkillSearch({ heldNames, onSelect }: SkillSearchProps): ReactEle
   const suggestions = useSkillSuggestions(typedName, heldNames);
 
   function selectName(name: string): void {
-    Keyboard.dismiss();
     setText('');
     onSelect(name);
   }
