@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { MINUTE_MS } from '@rolelight/domain';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { z } from 'zod';
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -16,7 +17,12 @@ export function useOpenDeviceSettings(interviewId: string | null): () => void {
   const { storage } = useAccount();
   const { openSystemSettings, getCurrentTime, crashReporter } = useServices();
 
-  useEffect(() => () => void storage.remove([STORAGE_KEY]), [storage]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void storage.remove([STORAGE_KEY]);
+    });
+    return () => subscription.remove();
+  }, [storage]);
 
   return () => {
     storage
