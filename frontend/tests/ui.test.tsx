@@ -6,6 +6,7 @@ import { Button } from '../src/components/ui/Button';
 import { ErrorBoundary } from '../src/components/ui/ErrorBoundary';
 import { QueryStateView } from '../src/components/ui/QueryStateView';
 import { Sheet } from '../src/components/ui/Sheet';
+import { SwitchRow } from '../src/components/ui/SwitchRow';
 import { Text } from '../src/components/ui/Text';
 import { useToast } from '../src/components/ui/ToastProvider';
 import { UiProviders } from '../src/components/ui/UiProviders';
@@ -61,6 +62,17 @@ describe('Sheet', () => {
     screen.rerender(<Sheet isVisible={false} title="Filters" onClose={onClose} />);
 
     await waitFor(() => expect(screen.queryAllByText('Filters', { includeHiddenElements: true }).length).toBe(0));
+  });
+});
+
+describe('SwitchRow', () => {
+  it('toggles when its title is pressed', () => {
+    const onValueChange = jest.fn();
+    renderWithProviders(<SwitchRow title="Reminders" value onValueChange={onValueChange} />);
+
+    fireEvent.press(screen.getByText('Reminders'));
+
+    expect(onValueChange).toHaveBeenCalledWith(false);
   });
 });
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
-import { brandColors, opacities, spacing, useTheme } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { opacities, spacing } from '../../theme';
 import { RowText } from './RowText';
+import { SwitchIndicator } from './SwitchIndicator';
 import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
@@ -12,9 +13,7 @@ interface SwitchRowProps {
   disabled?: boolean;
 }
 
-/** The whole row is the control, because the platform's switch is smaller than the minimum touch target. */
 export function SwitchRow({ title, subtitle, value, onValueChange, disabled = false }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
   return (
     <Touchable
       role="switch"
@@ -26,14 +25,7 @@ export function SwitchRow({ title, subtitle, value, onValueChange, disabled = fa
       style={[styles.row, disabled && styles.disabled]}
     >
       <RowText title={title} subtitle={subtitle} />
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={value}
-          thumbColor={brandColors.white}
-          trackColor={{ false: colors.inputBorder, true: colors.progress }}
-          ios_backgroundColor={colors.inputBorder}
-        />
-      </View>
+      <SwitchIndicator isOn={value} />
     </Touchable>
   );
 }
@@ -41,5 +33,4 @@ export function SwitchRow({ title, subtitle, value, onValueChange, disabled = fa
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   disabled: { opacity: opacities.disabled },
-  indicator: { pointerEvents: 'none' },
 });
