@@ -27,7 +27,7 @@ async function findInterviewAwaitingFeedback(interviews: Interview[]): Promise<I
   return undefined;
 }
 
-async function readApplicationState(application: Application): Promise<ApplicationState> {
+export async function readApplicationState(application: Application): Promise<ApplicationState> {
   const [slots, interviews] = await Promise.all([
     queryRecords('slots', { applicationId: application.id }, slotSchema),
     queryRecords('interviews', { applicationId: application.id }, interviewSchema),
