@@ -26,7 +26,7 @@ async function openTwoProposedSlots() {
 
 async function withdrawApplication() {
   await pressControl('button', 'Withdraw application');
-  await pressControl('button', 'Withdraw');
+  await userEvent.press(await screen.findByLabelText('Withdraw'));
 }
 
 describe('acceptance check 7: only one slot can be accepted', () => {
