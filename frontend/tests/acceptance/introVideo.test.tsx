@@ -147,7 +147,7 @@ describe('deleting the video', () => {
 
     await pressButton('Delete intro video');
     await pressButton('Delete video');
-    await screen.findByText('Record video');
+    await screen.findByText('Add a video');
     await app.goOnline();
 
     await waitFor(() => expect(controls.listStoredContents()).toEqual([]));
