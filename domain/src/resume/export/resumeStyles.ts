@@ -10,7 +10,7 @@ export const RESUME_STYLES = `
     font: 10pt/1.5 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif;
     overflow-wrap: anywhere;
   }
-  h1, h3, p, li { unicode-bidi: plaintext; text-align: left; }
+  h1, h3, p { unicode-bidi: plaintext; text-align: left; }
   header { padding-bottom: 12pt; border-bottom: 2pt solid #7e22ce; }
   h1 { font-size: 26pt; line-height: 1.25; }
   .headline { margin-top: 2pt; color: #7e22ce; font-size: 12.5pt; font-weight: 600; line-height: 1.35; }
