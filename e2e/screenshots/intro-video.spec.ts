@@ -10,6 +10,8 @@ import { expect, test } from '../support/test';
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function captureState(stateName: string, locator: Locator) {
+  // What is in view in the smallest variant is in view in the others too.
+  await locator.page().setViewportSize({ width: 320, height: 568 });
   await locator.scrollIntoViewIfNeeded();
   await captureScreen(locator.page(), stateName);
 }
@@ -82,6 +84,21 @@ test('profile without a video', async ({ app, page }) => {
   await app.goOffline();
   await getButton(page, 'Add a video').click();
   await captureState('guide-sheet-offline', getButton(page, 'Record video'));
+});
+
+test('video that is not stored on the device', async ({ app, page }) => {
+  const candidate = await createCandidate();
+  await createIntroVideo(candidate);
+  await app.signIn(candidate, '/profile');
+  await expect(getStatusTag(page, 'Ready')).toBeVisible();
+
+  await app.stallTraffic();
+  await page.evaluate((uid) => localStorage.removeItem(`account/${uid}/cache/introVideos`), candidate.uid);
+  await page.reload();
+  await captureState('loading', page.getByLabel('Loading video'));
+
+  await app.goOffline();
+  await captureState('load-error', getButton(page, 'Try again'));
 });
 
 test('published video', async ({ app, page }) => {

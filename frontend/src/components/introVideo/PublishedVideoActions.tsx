@@ -38,7 +38,7 @@ export function PublishedVideoActions(): ReactElement {
       <ConfirmSheet
         isVisible={openSheet === 'delete'}
         isDestructive
-        title="Delete your intro video?"
+        title="Delete your video?"
         message="Companies will no longer see it on your profile. You can't undo this."
         confirmLabel="Delete video"
         onConfirm={workflow.deleteVideo}
