@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useIntroVideoWorkflow } from '../../contexts/IntroVideoContext';
 import type { VideoDraft } from '../../data/introVideo/draft';
+import { ButtonRow } from '../lists/ButtonRow';
 import { Stack } from '../ui/Stack';
-import { ButtonRow } from './ButtonRow';
 import { CaptureButton } from './CaptureButton';
 import { CaptureProblemBanner } from './CaptureProblemBanner';
 import { DiscardButton } from './DiscardButton';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useIntroVideoWorkflow, useIsPickerOpen } from '../../contexts/IntroVideoContext';
+import { ButtonRow } from '../lists/ButtonRow';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { ButtonRow } from './ButtonRow';
 import { CaptureProblemBanner } from './CaptureProblemBanner';
 import { CaptureSheet } from './CaptureSheet';
 
