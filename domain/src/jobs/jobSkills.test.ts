@@ -17,6 +17,12 @@ describe('findBestSkillGain', () => {
     expect(findBestSkillGain(job, buildCandidate(['Go']))).toEqual({ skillName: 'Kafka', totalScore: 60 });
   });
 
+  it('prefers a real skill to a generic word', () => {
+    const [untidyJob] = buildTestCatalogue([{ primarySkills: ['Data', 'SQL'] }]).jobs;
+
+    expect(findBestSkillGain(untidyJob, buildCandidate())).toEqual({ skillName: 'SQL', totalScore: 70 });
+  });
+
   it('returns null when no skill is missing', () => {
     expect(findBestSkillGain(job, buildCandidate(['Go', 'SQL', 'AWS', 'Kafka']))).toBeNull();
   });

@@ -1,5 +1,6 @@
 import { normalizeName } from '../common';
 import type { CatalogueJob } from './catalogue';
+import { isLearnableSkill } from './learnableSkills';
 import { calculateMatchScore, calculateScoreWithSkill, type MatchCandidate } from './matchScore';
 import { getNameKeys } from './nameKeys';
 
@@ -24,7 +25,7 @@ export interface SkillGain {
   totalScore: number;
 }
 
-/** Returns the missing skill of `job` that raises its score most, and that score. */
+/** Returns the missing skill of `job` that raises its score most, and that score. Learnable skills come first. */
 export function findBestSkillGain(job: CatalogueJob, candidate: MatchCandidate): SkillGain | null {
   const score = calculateMatchScore(candidate, job);
   const { missingNames } = partitionSkills([...job.primarySkills, ...job.secondarySkills], candidate);
@@ -32,5 +33,6 @@ export function findBestSkillGain(job: CatalogueJob, candidate: MatchCandidate):
     skillName,
     totalScore: calculateScoreWithSkill(job, score, normalizeName(skillName)),
   }));
-  return gains.sort((first, second) => second.totalScore - first.totalScore)[0] ?? null;
+  gains.sort((first, second) => second.totalScore - first.totalScore);
+  return gains.find(({ skillName }) => isLearnableSkill(normalizeName(skillName))) ?? gains[0] ?? null;
 }

@@ -85,18 +85,22 @@ function MissingSkill({ name, onAddSkill }: Pick<JobSkillsCardProps, 'onAddSkill
   );
 }
 
+/** The tags stand beside the label when they fit on its line, and otherwise under it. */
 function SkillRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
     <ChipRow>
       <Text variant="caption" color="textMuted" style={styles.rowLabel}>
         {label}
       </Text>
-      {children}
+      <Stack style={styles.tags}>
+        <ChipRow>{children}</ChipRow>
+      </Stack>
     </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  rowLabel: { minWidth: 2 * spacing.xxxl },
+  rowLabel: { minWidth: 2 * spacing.xxxl, paddingVertical: spacing.xs },
+  tags: { maxWidth: '100%' },
   tag: { justifyContent: 'center', maxWidth: '100%', paddingVertical: spacing.xs },
 });

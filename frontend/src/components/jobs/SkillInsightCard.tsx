@@ -31,7 +31,7 @@ export function SkillInsightCard({ insight, maxLiftedJobCount, onPress }: SkillI
         <Stack flex={1} gap="xxs">
           <Text variant="cardTitle">{skillName}</Text>
           <Text variant="caption" color="textMuted">
-            {`Listed in ${formatCount(openJobCount, 'open job')}`}
+            {`In ${formatCount(openJobCount, 'open job')}`}
           </Text>
         </Stack>
         <Tag tone="success" icon="trending-up" label={`Lifts ${liftedJobCount}`} />

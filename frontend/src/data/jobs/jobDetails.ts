@@ -1,16 +1,11 @@
 import { buildCatalogueJob, getJobsById, jobSchema } from '@rolelight/domain';
 import type { Catalogue, CatalogueJob, Job } from '@rolelight/domain';
 import { useEffect, useMemo } from 'react';
-import { z } from 'zod';
 import { useAccount } from '../../contexts/AccountContext';
-import type { AccountStorage } from '../core/accountStorage';
 import { defineDocumentResource } from '../core/resource';
-import { getResourceStorageKey } from '../core/resourceCache';
 import { useResource } from '../core/useResource';
 import { useCatalogue } from './catalogue';
-
-const RECENT_JOB_IDS_KEY = 'recentJobIds';
-const MAX_STORED_JOB_COUNT = 50;
+import { getJobResourceKey, recordOpenedJob } from './recentJobs';
 
 export interface JobDetails extends CatalogueJob, Pick<Job, 'status'> {
   /** Null while only the job's index entry is available. */
@@ -23,18 +18,6 @@ export interface JobQuery {
   isError: boolean;
   error: Error | null;
   refetch: () => unknown;
-}
-
-function getResourceKey(jobId: string): string {
-  return `job/${jobId}`;
-}
-
-/** Removes the stored copies of the least recently opened jobs beyond `MAX_STORED_JOB_COUNT`. */
-async function recordOpenedJob(storage: AccountStorage, jobId: string): Promise<void> {
-  const jobIds = [...new Set([jobId, ...(storage.read(RECENT_JOB_IDS_KEY, z.array(z.string())) ?? [])])];
-  const evictedJobIds = jobIds.splice(MAX_STORED_JOB_COUNT);
-  await storage.write(RECENT_JOB_IDS_KEY, jobIds);
-  await storage.remove(evictedJobIds.map((evictedJobId) => getResourceStorageKey(getResourceKey(evictedJobId))));
 }
 
 function buildJobDetails(jobId: string, job: Job | null | undefined, catalogue?: Catalogue): JobQuery['data'] {
@@ -54,7 +37,7 @@ export function useJob(jobId: string): JobQuery {
   const { storage } = useAccount();
   const { data: catalogue, isPending: isCataloguePending, refetch: refetchCatalogue } = useCatalogue();
   const resource = useMemo(
-    () => defineDocumentResource({ key: getResourceKey(jobId), schema: jobSchema, getPath: () => `jobs/${jobId}` }),
+    () => defineDocumentResource({ key: getJobResourceKey(jobId), schema: jobSchema, getPath: () => `jobs/${jobId}` }),
     [jobId],
   );
   const { data: job, isError, error, refetch } = useResource(resource);

@@ -53,7 +53,7 @@ export function MatchBreakdownCard({ job }: { job: CatalogueJob }): ReactElement
         label={
           counts.isExperienceInRange
             ? 'Experience in range'
-            : `Experience out of range · ${formatExperienceMonths(candidate.totalExperienceMonths)}`
+            : `Experience · ${formatExperienceMonths(candidate.totalExperienceMonths)}, out of range`
         }
         points={experiencePoints}
         maxPoints={MAX_POINTS.experience}
