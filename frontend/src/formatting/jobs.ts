@@ -1,16 +1,14 @@
+import { splitMonthCount } from '@rolelight/domain';
 import type { Job, WorkMode } from '@rolelight/domain';
 import { formatCount } from './text';
-
-const MONTHS_PER_YEAR = 12;
 
 export const WORK_MODE_LABELS: Record<WorkMode, string> = { remote: 'Remote', hybrid: 'Hybrid', onsite: 'On-site' };
 
 /** `8 months`, `3 years` or `1 year 6 months` */
 export function formatExperienceMonths(totalMonths: number): string {
-  const years = formatCount(Math.floor(totalMonths / MONTHS_PER_YEAR), 'year');
-  const months = formatCount(totalMonths % MONTHS_PER_YEAR, 'month');
-  if (totalMonths < MONTHS_PER_YEAR) return months;
-  return totalMonths % MONTHS_PER_YEAR === 0 ? years : `${years} ${months}`;
+  const { years, months } = splitMonthCount(totalMonths);
+  if (years === 0) return formatCount(months, 'month');
+  return months === 0 ? formatCount(years, 'year') : `${formatCount(years, 'year')} ${formatCount(months, 'month')}`;
 }
 
 /** `3–6 years`, or `6–18 months` when a bound is not a whole year. */
@@ -20,8 +18,9 @@ export function formatExperienceRange({
 }: Pick<Job, 'minExpMonths' | 'maxExpMonths'>): string {
   if (maxExpMonths === 0) return 'No experience';
   if (minExpMonths === maxExpMonths) return formatExperienceMonths(maxExpMonths);
-  const hasWholeYears = minExpMonths % MONTHS_PER_YEAR === 0 && maxExpMonths % MONTHS_PER_YEAR === 0;
-  return hasWholeYears
-    ? `${minExpMonths / MONTHS_PER_YEAR}–${formatCount(maxExpMonths / MONTHS_PER_YEAR, 'year')}`
+  const min = splitMonthCount(minExpMonths);
+  const max = splitMonthCount(maxExpMonths);
+  return min.months === 0 && max.months === 0
+    ? `${min.years}–${formatCount(max.years, 'year')}`
     : `${minExpMonths}–${formatCount(maxExpMonths, 'month')}`;
 }
