@@ -1,6 +1,7 @@
 import { GOOD_MATCH_SCORE } from '@rolelight/domain';
 import type { SkillInsight } from '@rolelight/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatCount } from '../../formatting/text';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -28,13 +29,15 @@ export function SkillInsightCard({ insight, maxLiftedJobCount, onPress }: SkillI
   return (
     <Card aria-label={summary} onPress={onPress}>
       <Row>
-        <Stack flex={1} gap="xxs">
-          <Text variant="cardTitle">{skillName}</Text>
-          <Text variant="caption" color="textMuted">
-            {`In ${formatCount(openJobCount, 'open job')}`}
-          </Text>
-        </Stack>
-        <Tag tone="success" icon="trending-up" label={`Lifts ${liftedJobCount}`} />
+        <Row flex={1} wrap justify="space-between">
+          <Stack gap="xxs" style={styles.heading}>
+            <Text variant="cardTitle">{skillName}</Text>
+            <Text variant="caption" color="textMuted">
+              {`In ${formatCount(openJobCount, 'open job')}`}
+            </Text>
+          </Stack>
+          <Tag tone="success" icon="trending-up" label={`Lifts ${liftedJobCount}`} />
+        </Row>
         <Icon name="chevron-forward" color="textMuted" />
       </Row>
       <ProgressBar fraction={liftedJobs.length / maxLiftedJobCount} label="Compared with the top skill" />
@@ -42,3 +45,5 @@ export function SkillInsightCard({ insight, maxLiftedJobCount, onPress }: SkillI
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ heading: { maxWidth: '100%' } });
