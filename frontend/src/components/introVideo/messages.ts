@@ -5,7 +5,7 @@ import type { CaptureProblem } from '../../data/introVideo/draftStore';
 const { minDurationSec, maxDurationSec, maxSizeMegabytes } = INTRO_VIDEO_LIMITS;
 
 export const DURATION_RANGE_TEXT = `${minDurationSec}–${maxDurationSec} seconds`;
-export const AUDIENCE_TEXT = 'Only companies you apply to see it.';
+export const AUDIENCE_TEXT = 'Only for companies you apply to.';
 
 export const TEXT_BY_CAPTURE_PROBLEM: Record<CaptureProblem, { title?: string; message: string }> = {
   'duration-out-of-range': { message: `Video must be ${DURATION_RANGE_TEXT}` },
