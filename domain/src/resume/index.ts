@@ -1,4 +1,3 @@
-// Named re-exports load their module on first use, whereas `export *` would load it when the app starts.
 export { buildDataExport } from './export/dataExport';
 export { buildDataExportFileName, buildResumeFileName } from './export/fileNames';
 export { renderResumeHtml } from './export/resumeHtml';

@@ -4,6 +4,7 @@ import { draftSchema, profileSchema, salarySchema } from '@rolelight/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { renderApp } from '../support/renderApp';
+import { setTimeZone } from '../support/setTimeZone';
 
 async function pressControl(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name });
@@ -22,6 +23,12 @@ async function openApp(profile: ProfileOverrides | null, path?: string) {
   const readProfile = () => readRecord('profiles', candidate.uid, profileSchema);
   const waitForProfile = (fields: object) => waitFor(async () => expect(await readProfile()).toMatchObject(fields));
   return { ...candidate, readProfile, waitForProfile, app: await renderApp({ candidate, path }) };
+}
+
+async function chooseUnitedKingdom() {
+  await pressControl(/^Country code/);
+  await fillFields({ 'Search countries': 'uk' });
+  await pressControl('United Kingdom, +44', 'radio');
 }
 
 async function fillNewRole(description: string) {
@@ -67,12 +74,21 @@ describe('the wizard', () => {
 
     await fillFields({ 'Full name': 'अनु शर्मा', Phone: '020 7946 0958', City: 'London' });
     await pressControl('Use my sign-in address');
-    await pressControl(/^Country code/);
-    await fillFields({ 'Search countries': 'uk' });
-    await pressControl('United Kingdom, +44', 'radio');
+    await chooseUnitedKingdom();
     await pressControl('Next');
 
     await waitForProfile({ fullName: 'अनु शर्मा', email, phone: '+442079460958', setupStep: 'skills' });
+  });
+
+  it('clears the phone error when the right country is chosen', async () => {
+    await openApp(null);
+    await fillFields({ Phone: '020 7946 0958' });
+    await pressControl('Next');
+    await screen.findByText(/isn't a valid number/);
+
+    await chooseUnitedKingdom();
+
+    await waitFor(() => expect(screen.queryByText(/isn't a valid number/)).not.toBeOnTheScreen());
   });
 
   it('stays on Basics while they are invalid', async () => {
@@ -160,6 +176,18 @@ describe('editing the profile', () => {
     expect(salary).toMatchObject({ currentSalary: null, expectedSalary: 85000, salaryCurrency: 'EUR' });
   });
 
+  it('shows a month entered in Kolkata unchanged in Los Angeles', async () => {
+    setTimeZone('Asia/Kolkata');
+    const { app } = await openApp({}, 'profile/edit/experience');
+    await fillNewRole('');
+    await pressControl('Save role');
+
+    setTimeZone('America/Los_Angeles');
+    await app.restart({ path: 'profile' });
+
+    expect(await screen.findByText(/Sep 2012 – Present/)).toBeOnTheScreen();
+  });
+
   it('marks a role that is saved offline as waiting', async () => {
     const { app } = await openApp({}, 'profile/edit/experience');
     await fillNewRole('');
@@ -167,8 +195,7 @@ describe('editing the profile', () => {
 
     await pressControl('Save role');
 
-    expect(await screen.findByText(/Sep 2012 – Present/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Waiting to send')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Waiting to send')).toBeOnTheScreen();
   });
 
   it('keeps the reason and the text of a refused role across a restart', async () => {
@@ -193,7 +220,9 @@ describe('editing the profile', () => {
     await pressControl(/BSc Computer Science/);
     await fillFields({ Qualification: 'MSc' });
     await pressControl('Close');
-    await waitFor(() => expect(screen.queryByDisplayValue('MSc', { includeHiddenElements: true })).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByDisplayValue('MSc', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+    );
     await pressControl(/BSc Computer Science/);
 
     await pressControl('Discard draft');

@@ -2,6 +2,8 @@ import type { SetupStep } from '@rolelight/domain';
 
 interface SectionDefinition {
   label: string;
+  /** Replaces a `label` that does not fit on the wizard's progress line. */
+  shortLabel?: string;
   /** The title of the wizard step. */
   question: string;
   /** Whether the section is one form. The others save each change as it is made. */
@@ -13,6 +15,11 @@ export const SECTIONS: Record<SetupStep, SectionDefinition> = {
   skills: { label: 'Skills', question: 'What are you good at?', isForm: false },
   experience: { label: 'Experience', question: 'Where have you worked?', isForm: false },
   education: { label: 'Education', question: 'What did you study?', isForm: false },
-  preferences: { label: 'Salary & preferences', question: 'What are you looking for?', isForm: true },
+  preferences: {
+    label: 'Salary & preferences',
+    shortLabel: 'Preferences',
+    question: 'What are you looking for?',
+    isForm: true,
+  },
   introVideo: { label: 'Intro video', question: 'Say hello on camera', isForm: false },
 };

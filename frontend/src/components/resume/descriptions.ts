@@ -9,7 +9,7 @@ export function describeBasicsChange({ name, text, replacedText }: BasicsChange)
   const label = BASICS_LABELS[name];
   return {
     title: formatValue(text),
-    subtitle: replacedText === '' ? label : `${label} · replaces "${formatValue(replacedText)}"`,
+    subtitle: replacedText === '' ? label : `${label} · replaces ${formatValue(replacedText)}`,
   };
 }
 

@@ -26,7 +26,7 @@ export function ExperienceEditor({ profile }: { profile: ProfileFields }): React
       <Card>
         <SectionLabel>Roles</SectionLabel>
         {roles.length === 0 && (
-          <EmptyListHint illustration="jobs" message="Jobs, internships and freelance work all count." />
+          <EmptyListHint illustration="jobs" message="Internships and freelance work count too." />
         )}
         <EntryList entries={roles} onSelect={sheet.openEntry} />
         <AddEntryButton

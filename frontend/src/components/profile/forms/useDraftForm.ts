@@ -76,8 +76,18 @@ export function useDraftForm<Values extends FieldValues, Output>({
   useEffect(() => showFields(restoredFields), [restoredFields]);
 
   const getChangedFields = (): FieldValues => pickChangedFields(getValues(), savedValues);
+
+  function updateDraft(): void {
+    const changedFields = getChangedFields();
+    if (Object.keys(changedFields).length > 0) {
+      draft.saveDraft(changedFields);
+    } else {
+      draft.discardDraft();
+    }
+  }
+
   const handleChange = useEffectEvent((errors: FieldErrors<Values> = {}) => {
-    draft.saveDraft(getChangedFields());
+    updateDraft();
     // A change can correct another field's error, such as the country of a phone number.
     const invalidFieldNames = Object.keys(errors) as FieldPath<Values>[];
     if (invalidFieldNames.length > 0) void trigger(invalidFieldNames);
@@ -112,7 +122,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
     }),
     changeValue(name, value) {
       setValue(name, value, { shouldDirty: true, shouldValidate: true });
-      draft.saveDraft(getChangedFields());
+      updateDraft();
     },
     draftState: { hasRestoredDraft: Object.keys(restoredFields).length > 0, discardDraft },
   };

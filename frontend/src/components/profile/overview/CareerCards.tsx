@@ -43,7 +43,7 @@ export function CareerCards({ profile }: { profile: ProfileFields }): ReactEleme
       <SectionCard section="experience">
         {roles.length === 0 && (
           <Text color="textMuted">
-            {profile.hasNoExperience ? 'No work experience yet.' : 'Add your roles, or say that you have none yet.'}
+            {profile.hasNoExperience ? 'No work experience yet.' : 'Add your roles, or say you have none.'}
           </Text>
         )}
         <EntryList entries={roles} />
