@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode, RefObject } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
 import type { ButtonAction } from '../../ui/Button';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
-import { Stack } from '../../ui/Stack';
 import type { FormHandle } from './useDraftForm';
 
 export interface SheetVisibility {
@@ -21,12 +21,12 @@ interface FormSheetProps extends SheetVisibility {
 
 export function FormSheet({ formRef, submitLabel, removeAction, ...sheetProps }: FormSheetProps): ReactElement {
   const footer = (
-    <Row gap="lg">
+    <Row wrap>
       {removeAction && <Button {...removeAction} variant="dangerGhost" icon="trash-outline" />}
-      <Stack flex={1}>
-        <Button label={submitLabel} onPress={() => formRef.current?.submit()} />
-      </Stack>
+      <Button label={submitLabel} onPress={() => formRef.current?.submit()} style={styles.submitButton} />
     </Row>
   );
   return <Sheet {...sheetProps} footer={footer} />;
 }
+
+const styles = StyleSheet.create({ submitButton: { flexGrow: 1 } });
