@@ -63,6 +63,16 @@ describe('acceptance check 7: only one slot can be accepted', () => {
 });
 
 describe('slots', () => {
+  it('hides the booking sheet while the calendar form is open', async () => {
+    const { app } = await openTwoProposedSlots();
+    app.services.calendar.addEvent.mockReturnValue(new Promise(() => {}));
+
+    await pressControl('button', 'Accept');
+    await pressControl('button', 'Add to calendar and close');
+
+    await waitFor(() => expect(screen.queryByText('Interview booked')).not.toBeOnTheScreen());
+  });
+
   it('declines only the selected slot', async () => {
     const { firstSlot, secondSlot } = await openTwoProposedSlots();
 

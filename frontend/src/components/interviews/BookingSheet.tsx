@@ -16,17 +16,21 @@ interface BookingSheetProps {
 
 /** Confirms an accepted slot and offers the calendar entry. */
 export function BookingSheet({ booking, now, onClose }: BookingSheetProps): ReactElement {
-  const { mutate: addToCalendar, isPending } = useAddToCalendar();
+  const { mutate: addToCalendar } = useAddToCalendar();
 
-  // iOS presents its event form from this sheet's modal, so the sheet closes only after the form has.
+  function openCalendarForm(confirmedBooking: InterviewBooking): void {
+    // On iOS the sheet is a window overlay, which would cover the system's event form.
+    onClose();
+    addToCalendar(confirmedBooking);
+  }
+
   const footer = booking && (
     <>
       <Button
         label="Add to calendar"
         aria-label="Add to calendar and close"
         icon="calendar-outline"
-        isLoading={isPending}
-        onPress={() => addToCalendar(booking, { onSuccess: onClose })}
+        onPress={() => openCalendarForm(booking)}
       />
       <Button label="Not now" variant="secondary" onPress={onClose} />
     </>
