@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { getAdminFirestore } from './firebase';
 import { createRefusal } from './refusal';
 
-export interface Caller {
+interface Caller {
   uid: string;
   /** The server-set claim of a company user; null for a candidate. */
   companyId: string | null;

@@ -1,8 +1,7 @@
-import { normalizeName } from '../common';
+import { memoizeFunction, normalizeName } from '../common';
 import type { Company } from '../records';
 import type { JobSummary } from './jobIndex';
 import type { KeyedRequirements } from './matchScore';
-import { memoizeFunction } from './memoize';
 import { getNameKeys } from './nameKeys';
 
 export interface CatalogueJob extends JobSummary, KeyedRequirements {

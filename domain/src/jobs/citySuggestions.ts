@@ -1,7 +1,6 @@
+import { foldText, memoizeFunction } from '../common';
 import type { Catalogue } from './catalogue';
-import { memoizeFunction } from './memoize';
 import { countNames } from './nameFrequencies';
-import { foldText } from './search';
 
 const MAX_SUGGESTION_COUNT = 6;
 

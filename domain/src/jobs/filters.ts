@@ -1,10 +1,8 @@
 import { z } from 'zod';
-import { DAY_MS } from '../common';
+import { DAY_MS, foldText, memoizeFunction } from '../common';
 import { workModeSchema, type Salary } from '../records';
 import type { JobSummary } from './jobIndex';
-import { memoizeFunction } from './memoize';
 import type { ScoredJob } from './ranking';
-import { foldText } from './search';
 
 export const jobFiltersSchema = z.object({
   /** Empty means any work mode. */

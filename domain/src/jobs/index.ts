@@ -4,7 +4,6 @@ export * from './filters';
 export * from './jobIndex';
 export * from './jobSkills';
 export * from './matchScore';
-export * from './memoize';
 export * from './ranking';
 export * from './search';
 export * from './skillInsights';

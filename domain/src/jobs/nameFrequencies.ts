@@ -1,5 +1,4 @@
-import { normalizeName } from '../common';
-import { memoizeFunction } from './memoize';
+import { memoizeFunction, normalizeName } from '../common';
 import { getNameKeys } from './nameKeys';
 
 export interface NameFrequency {

@@ -1,27 +1,11 @@
+import { foldText, memoizeFunction } from '../common';
 import type { CatalogueJob } from './catalogue';
-import { memoizeFunction } from './memoize';
 import type { ScoredJob } from './ranking';
 
-const NON_ASCII_PATTERN = /[^ -~]/;
-const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 const WORD_SEPARATOR_PATTERN = /[-/.,(&]/g;
-
-// Unicode decomposition leaves these characters unchanged.
-const ASCII_EQUIVALENTS: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', '’': "'" };
-const ASCII_EQUIVALENT_PATTERN = new RegExp(`[${Object.keys(ASCII_EQUIVALENTS).join('')}]`, 'g');
 
 /** A term up to this length must start a word, so that `ai` finds `AI/ML` and not `Chennai`. */
 const SHORT_TERM_MAX_LENGTH = 2;
-
-/** Removes case and diacritics: `München` becomes `munchen`. */
-export function foldText(text: string): string {
-  const lowerCaseText = text.toLowerCase();
-  if (!NON_ASCII_PATTERN.test(lowerCaseText)) return lowerCaseText;
-  return lowerCaseText
-    .normalize('NFD')
-    .replace(COMBINING_MARK_PATTERN, '')
-    .replace(ASCII_EQUIVALENT_PATTERN, (character) => ASCII_EQUIVALENTS[character] ?? character);
-}
 
 /** Every word of the result follows a space: `AI/ML` becomes ` ai/ml ai ml`. */
 function buildFieldText(field: string): string {

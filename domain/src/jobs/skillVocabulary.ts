@@ -1,8 +1,6 @@
-import { normalizeName } from '../common';
+import { foldText, memoizeFunction, normalizeName } from '../common';
 import type { Catalogue } from './catalogue';
-import { memoizeFunction } from './memoize';
 import { countNames, type NameFrequency } from './nameFrequencies';
-import { foldText } from './search';
 
 export interface VocabularySkill extends NameFrequency {
   key: string;

@@ -15,7 +15,7 @@ const AUTOSAVE_DELAY_MS = 600;
 
 const getDraftsPath = (uid: string): string => `profiles/${uid}/drafts`;
 
-export const draftsResource = defineCollectionResource({ key: 'drafts', schema: draftSchema, getPath: getDraftsPath });
+const draftsResource = defineCollectionResource({ key: 'drafts', schema: draftSchema, getPath: getDraftsPath });
 
 export function useDrafts(): UseQueryResult<Draft[]> {
   return useResource(draftsResource);

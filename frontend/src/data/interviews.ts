@@ -1,4 +1,4 @@
-import { interviewSchema, slotSchema } from '@rolelight/domain';
+import { IN_FILTER_MAX_VALUE_COUNT, interviewSchema, slotSchema } from '@rolelight/domain';
 import type { Interview, Slot } from '@rolelight/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { collection, query, where } from 'firebase/firestore';
@@ -9,9 +9,6 @@ import { createQueryListener, mapListener } from './core/listeners';
 import { defineCollectionResource } from './core/resource';
 import type { Resource } from './core/resource';
 import { useResource } from './core/useResource';
-
-// Firestore's limit for the `in` operator.
-const APPLICATION_ID_CHUNK_SIZE = 30;
 
 export const interviewsResource = defineCollectionResource({
   key: 'interviews',
@@ -28,7 +25,7 @@ export const slotsResource: Resource<Slot[]> = {
     const applicationListener = mapListener(applicationsResource.createListener(context), (applications) =>
       applications.filter(({ status }) => status !== 'interested'),
     );
-    const joinListener = createJoinListener(applicationListener, APPLICATION_ID_CHUNK_SIZE, (applicationIds) => {
+    const joinListener = createJoinListener(applicationListener, IN_FILTER_MAX_VALUE_COUNT, (applicationIds) => {
       const slotsQuery = query(collection(context.firestore, 'slots'), where('applicationId', 'in', applicationIds));
       return createQueryListener(context, slotsQuery, slotSchema);
     });

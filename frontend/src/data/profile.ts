@@ -15,7 +15,7 @@ export type EntrySection = (typeof ENTRY_SECTIONS)[number];
 
 const getProfilePath = (uid: string): string => `profiles/${uid}`;
 
-export const profileResource = defineDocumentResource({
+const profileResource = defineDocumentResource({
   key: 'profile',
   schema: profileSchema,
   getPath: getProfilePath,

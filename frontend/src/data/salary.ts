@@ -11,7 +11,7 @@ export type SalaryFields = Omit<Salary, 'id'>;
 
 const getSalaryPath = (uid: string): string => `salaries/${uid}`;
 
-export const salaryResource = defineDocumentResource({ key: 'salary', schema: salarySchema, getPath: getSalaryPath });
+const salaryResource = defineDocumentResource({ key: 'salary', schema: salarySchema, getPath: getSalaryPath });
 
 /** `data` is null until the candidate first saves a salary. */
 export function useSalary(): UseQueryResult<Salary | null> {

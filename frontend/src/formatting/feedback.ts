@@ -1,7 +1,5 @@
 import type { CriterionScore, CriterionSummary } from '@rolelight/domain';
-import { formatCount } from './text';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { formatCount, NO_BREAK_SPACE } from './text';
 
 export const CATEGORY_NAMES: Record<CriterionScore['category'], string> = {
   technical: 'Technical',

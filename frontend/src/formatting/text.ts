@@ -1,3 +1,5 @@
+export const NO_BREAK_SPACE = '\u00a0';
+
 /** Returns "1 job" or "2,000 jobs". Pass `plural` when it is not `singular` followed by "s". */
 export function formatCount(count: number, singular: string, plural: string = `${singular}s`): string {
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;

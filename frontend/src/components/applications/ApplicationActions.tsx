@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { canWithdrawApplication, type Application } from '@rolelight/domain';
 import { useState, type ReactElement } from 'react';
-import { ButtonRow } from '../lists/ButtonRow';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { WithdrawSheet } from './WithdrawSheet';
 
 export function ApplicationActions({ application }: { application: Application }): ReactElement {

@@ -1,12 +1,12 @@
 import type { ApplicationProgress, ApplicationStatus } from '@rolelight/domain';
 import type { ReactElement } from 'react';
 import { useIsEditPending } from '../../data/queue/useEditQueue';
+import { PendingEditMark } from '../sync/PendingEditMark';
 import { Row } from '../ui/Row';
 import { SegmentedBar } from '../ui/SegmentedBar';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { ApplicationStatusTag } from './ApplicationStatusTag';
-import { PendingEditMark } from './PendingEditMark';
 import { formatStatusDetail } from './statusTexts';
 
 const STAGES: ApplicationStatus[] = ['interested', 'shortlisted', 'interview_scheduled', 'interviewed', 'offered'];

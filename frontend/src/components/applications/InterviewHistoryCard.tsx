@@ -4,8 +4,8 @@ import { Fragment, type ReactElement } from 'react';
 import { formatDateTime } from '../../formatting/dates';
 import { FeedbackLinkRow } from '../feedback/FeedbackLinkRow';
 import { getInterviewStatusTag } from '../interviews/interviewStatusTag';
-import { DividedRows } from '../lists/DividedRows';
 import { Card } from '../ui/Card';
+import { DividedRows } from '../ui/DividedRows';
 import { ListRow } from '../ui/ListRow';
 import { SectionLabel } from '../ui/SectionLabel';
 

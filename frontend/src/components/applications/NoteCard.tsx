@@ -2,15 +2,15 @@ import type { Application } from '@rolelight/domain';
 import { useRef, useState, type ReactElement } from 'react';
 import { getNoteKey } from '../../data/notes';
 import { useIsEditPending } from '../../data/queue/useEditQueue';
-import { FormSheet } from '../profile/forms/FormSheet';
-import type { FormHandle } from '../profile/forms/useDraftForm';
+import { FormSheet } from '../forms/FormSheet';
+import type { FormHandle } from '../forms/useDraftForm';
+import { PendingEditMark } from '../sync/PendingEditMark';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconText } from '../ui/IconText';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Text } from '../ui/Text';
 import { NoteForm } from './NoteForm';
-import { PendingEditMark } from './PendingEditMark';
 
 export function NoteCard({ application, text }: { application: Application; text: string }): ReactElement {
   const isEditPending = useIsEditPending(getNoteKey(application.id));

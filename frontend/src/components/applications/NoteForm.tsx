@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { getNoteKey, useSaveNote } from '../../data/notes';
 import { formatCount } from '../../formatting/text';
-import { DraftBanner } from '../profile/forms/DraftBanner';
-import { useDraftForm, type FormProps } from '../profile/forms/useDraftForm';
+import { DraftBanner } from '../forms/DraftBanner';
+import { useDraftForm, type FormProps } from '../forms/useDraftForm';
 import { FormTextField } from '../ui/FormTextField';
 
 const noteFormSchema = z.object({

@@ -1,8 +1,8 @@
 import type { CategoryGroup, CriterionScore } from '@rolelight/domain';
 import type { ReactElement } from 'react';
 import { CATEGORY_NAMES } from '../../formatting/feedback';
-import { DividedRows } from '../lists/DividedRows';
 import { Card } from '../ui/Card';
+import { DividedRows } from '../ui/DividedRows';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';

@@ -1,7 +1,7 @@
 import type { InterviewEntry } from '@rolelight/domain';
 import type { ReactElement } from 'react';
-import { ButtonRow } from '../lists/ButtonRow';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Stack } from '../ui/Stack';
 import { DeviceCheckButton } from './DeviceCheckButton';
 import { JoinButton } from './JoinButton';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useIntroVideoWorkflow } from '../../contexts/IntroVideoContext';
 import type { VideoDraft } from '../../data/introVideo/draft';
-import { ButtonRow } from '../lists/ButtonRow';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Stack } from '../ui/Stack';
 import { CaptureButton } from './CaptureButton';
 import { CaptureProblemBanner } from './CaptureProblemBanner';

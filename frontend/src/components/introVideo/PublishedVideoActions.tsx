@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useIntroVideoWorkflow, useIsPickerOpen } from '../../contexts/IntroVideoContext';
-import { ButtonRow } from '../lists/ButtonRow';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { CaptureProblemBanner } from './CaptureProblemBanner';
 import { CaptureSheet } from './CaptureSheet';

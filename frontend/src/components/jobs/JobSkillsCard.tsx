@@ -1,13 +1,12 @@
 import { partitionSkills } from '@rolelight/domain';
 import type { Job, SkillPartition } from '@rolelight/domain';
-import { Fragment } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMatchCandidate } from '../../data/jobs/matches';
 import { spacing } from '../../theme';
-import { ChipRow } from '../profile/ChipRow';
 import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
+import { ChipRow } from '../ui/ChipRow';
+import { DividedRows } from '../ui/DividedRows';
 import { Row } from '../ui/Row';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Stack } from '../ui/Stack';
@@ -32,12 +31,11 @@ export function JobSkillsCard({ job, onAddSkill }: JobSkillsCardProps): ReactEle
 
   return (
     <Card>
-      {sections.map((section, index) => (
-        <Fragment key={section.title}>
-          {index > 0 && <Divider />}
-          <SkillSection {...section} onAddSkill={onAddSkill} />
-        </Fragment>
-      ))}
+      <DividedRows>
+        {sections.map((section) => (
+          <SkillSection key={section.title} {...section} onAddSkill={onAddSkill} />
+        ))}
+      </DividedRows>
       {onAddSkill && sections.some(({ missingNames }) => missingNames.length > 0) && (
         <Text variant="caption" color="textMuted">
           Already have a missing skill? Tap it to add it.

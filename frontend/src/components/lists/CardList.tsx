@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRefresh } from '../../data/core/useConnection';
 import { spacing } from '../../theme';
@@ -12,12 +12,16 @@ function CardSeparator(): ReactElement {
   return <View style={styles.separator} />;
 }
 
+interface CardListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+}
+
 /** A virtualised list with the padding, card spacing and pull-to-refresh of a screen. */
-export function CardList<Item>(props: FlashListProps<Item>): ReactElement {
+export function CardList<Item>({ contentContainerStyle, ...props }: CardListProps<Item>): ReactElement {
   const { isRefreshing, onRefresh } = useRefresh();
   return (
     <FlashList
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponentStyle={styles.footer}
       ItemSeparatorComponent={CardSeparator}

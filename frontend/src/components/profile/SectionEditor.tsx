@@ -2,12 +2,12 @@ import type { ProfileFields, SetupStep } from '@rolelight/domain';
 import type { ReactElement } from 'react';
 import { useDrafts } from '../../data/drafts';
 import { useSalary } from '../../data/salary';
+import type { FormProps } from '../forms/useDraftForm';
 import { IntroVideoSection } from '../introVideo/IntroVideoSection';
 import { QueryStateView } from '../ui/QueryStateView';
 import { BasicsForm } from './basics/BasicsForm';
 import { EducationEditor } from './education/EducationEditor';
 import { ExperienceEditor } from './experience/ExperienceEditor';
-import type { FormProps } from './forms/useDraftForm';
 import { PreferencesForm } from './preferences/PreferencesForm';
 import { SkillsEditor } from './skills/SkillsEditor';
 

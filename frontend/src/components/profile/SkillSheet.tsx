@@ -1,9 +1,9 @@
 import type { Skill } from '@rolelight/domain';
 import { useRef } from 'react';
 import type { ReactElement } from 'react';
-import { FormSheet } from './forms/FormSheet';
-import type { SheetVisibility } from './forms/FormSheet';
-import type { FormHandle } from './forms/useDraftForm';
+import { FormSheet } from '../forms/FormSheet';
+import type { SheetVisibility } from '../forms/FormSheet';
+import type { FormHandle } from '../forms/useDraftForm';
 import { SkillForm } from './skills/SkillForm';
 import { useRemoveEntryAction } from './useRemoveEntryAction';
 

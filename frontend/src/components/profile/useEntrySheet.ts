@@ -4,8 +4,8 @@ import type { RefObject } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { useDraftKeys } from '../../data/drafts';
 import type { EntrySection } from '../../data/profile';
-import type { SheetVisibility } from './forms/FormSheet';
-import type { FormHandle, FormProps } from './forms/useDraftForm';
+import type { SheetVisibility } from '../forms/FormSheet';
+import type { FormHandle, FormProps } from '../forms/useDraftForm';
 
 export function buildEntryDraftKey(section: EntrySection, entryId: string): string {
   return `${section}-${entryId}`;

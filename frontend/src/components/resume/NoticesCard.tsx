@@ -1,9 +1,8 @@
 import type { ImportNotice } from '@rolelight/domain';
-import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 import type { Tone } from '../../theme';
 import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
+import { DividedRows } from '../ui/DividedRows';
 import { Row } from '../ui/Row';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Stack } from '../ui/Stack';
@@ -26,10 +25,9 @@ export function NoticesCard({ notices }: { notices: ImportNotice[] }): ReactElem
   return (
     <Card>
       <SectionLabel detail={detail}>Skipped or changed</SectionLabel>
-      {visibleNotices.map(({ outcome, subject, reason }, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
-          <Stack accessible gap="xxs">
+      <DividedRows>
+        {visibleNotices.map(({ outcome, subject, reason }, index) => (
+          <Stack key={index} accessible gap="xxs">
             <Row align="flex-start" justify="space-between">
               <Text variant="bodyStrong">{subject}</Text>
               <Row>
@@ -40,8 +38,8 @@ export function NoticesCard({ notices }: { notices: ImportNotice[] }): ReactElem
               {reason}
             </Text>
           </Stack>
-        </Fragment>
-      ))}
+        ))}
+      </DividedRows>
     </Card>
   );
 }

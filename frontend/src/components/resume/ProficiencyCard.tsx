@@ -2,7 +2,7 @@ import { SKILL_LEVEL_LABELS } from '@rolelight/domain';
 import type { ImportedSkill, ProficiencyFormValues, SkillProficiency } from '@rolelight/domain';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
-import { FormSegmentedField } from '../profile/forms/FormSegmentedField';
+import { FormSegmentedField } from '../forms/FormSegmentedField';
 import { Card } from '../ui/Card';
 import { FormTextField } from '../ui/FormTextField';
 import { SectionLabel } from '../ui/SectionLabel';

@@ -2,9 +2,9 @@ import { SKILL_COUNT_LIMITS } from '@rolelight/domain';
 import type { ImportedSkill, SkillKind } from '@rolelight/domain';
 import type { ReactElement } from 'react';
 import { SKILL_KIND_LABELS } from '../../formatting/profile';
-import { ChipRow } from '../profile/ChipRow';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Text } from '../ui/Text';
 

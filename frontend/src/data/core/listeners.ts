@@ -13,7 +13,7 @@ export interface DataContext {
 export type Listener<Value> = (onValue: (value: Value) => void, onError: (error: Error) => void) => Unsubscribe;
 
 /** Offline, Firestore reports an empty cache as "no documents"; such a snapshot must not replace stored data. */
-export function isConfirmedByServer(metadata: SnapshotMetadata): boolean {
+function isConfirmedByServer(metadata: SnapshotMetadata): boolean {
   return !metadata.fromCache && !metadata.hasPendingWrites;
 }
 

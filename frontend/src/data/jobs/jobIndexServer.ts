@@ -1,6 +1,7 @@
 import {
   decodeCompanySummary,
   decodeJobSummary,
+  IN_FILTER_MAX_VALUE_COUNT,
   JOB_INDEX_COLLECTION,
   jobIndexShardSchema,
   splitIntoChunks,
@@ -18,8 +19,6 @@ import {
 import type { Firestore, QueryConstraint, QueryDocumentSnapshot } from 'firebase/firestore';
 import type { CrashReporter } from '../../services/core/types';
 import type { DecodedShard, JobIndexServer } from './jobIndexSync';
-
-const IN_FILTER_MAX_VALUE_COUNT = 30;
 
 export function createJobIndexServer(firestore: Firestore, crashReporter: CrashReporter): JobIndexServer {
   const shardCollection = collection(firestore, JOB_INDEX_COLLECTION);

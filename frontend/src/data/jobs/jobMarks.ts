@@ -12,7 +12,7 @@ export type JobMarkTarget = Pick<JobMark, 'id' | 'jobTitle' | 'companyName'>;
 
 const getJobMarksPath = (uid: string): string => `profiles/${uid}/jobMarks`;
 
-export const jobMarksResource = defineCollectionResource({
+const jobMarksResource = defineCollectionResource({
   key: 'jobMarks',
   schema: jobMarkSchema,
   getPath: getJobMarksPath,

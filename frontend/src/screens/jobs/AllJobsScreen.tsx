@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { RefreshableContent } from '../../components/jobs/list/RefreshableContent';
 import { JobSearchField } from '../../components/jobs/search/JobSearchField';
 import { JobSearchResults } from '../../components/jobs/search/JobSearchResults';
 import { formatResultCount, useJobSearch } from '../../components/jobs/search/useJobSearch';
+import { RefreshableContent } from '../../components/lists/RefreshableContent';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryStateView } from '../../components/ui/QueryStateView';
 import { Screen } from '../../components/ui/Screen';

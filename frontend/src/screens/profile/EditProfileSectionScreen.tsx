@@ -1,7 +1,7 @@
 import { SETUP_STEPS } from '@rolelight/domain';
 import { useRef } from 'react';
 import type { ReactElement } from 'react';
-import type { FormHandle } from '../../components/profile/forms/useDraftForm';
+import type { FormHandle } from '../../components/forms/useDraftForm';
 import { SectionEditor } from '../../components/profile/SectionEditor';
 import { SECTIONS } from '../../components/profile/sections';
 import { Button } from '../../components/ui/Button';

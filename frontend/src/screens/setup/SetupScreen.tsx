@@ -2,7 +2,7 @@ import { calculateCompleteness, getNextSetupStep, getPreviousSetupStep } from '@
 import type { SetupStep } from '@rolelight/domain';
 import { useRef } from 'react';
 import type { ReactElement } from 'react';
-import type { FormHandle } from '../../components/profile/forms/useDraftForm';
+import type { FormHandle } from '../../components/forms/useDraftForm';
 import { SectionEditor } from '../../components/profile/SectionEditor';
 import { SECTIONS } from '../../components/profile/sections';
 import { ImportProfileRow } from '../../components/resume/ImportProfileRow';

@@ -1,6 +1,6 @@
 import type { ImportFile } from '@rolelight/domain';
 
-export interface Documents {
+interface Documents {
   /**
    * Opens the system's file picker and resolves to the result of `readFiles`, or to null if the candidate cancels.
    * The files are readable only until `readFiles` settles.

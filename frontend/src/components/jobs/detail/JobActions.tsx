@@ -7,7 +7,7 @@ import type { JobDetails } from '../../../data/jobs/jobDetails';
 import { useJobMarkKinds } from '../../../data/jobs/jobMarks';
 import { useIsEditPending } from '../../../data/queue/useEditQueue';
 import { ApplicationStatusTag } from '../../applications/ApplicationStatusTag';
-import { PendingEditMark } from '../../applications/PendingEditMark';
+import { PendingEditMark } from '../../sync/PendingEditMark';
 import { Button } from '../../ui/Button';
 import { playSuccessHaptic } from '../../ui/haptics';
 import { IconButton } from '../../ui/IconButton';

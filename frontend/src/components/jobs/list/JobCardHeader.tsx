@@ -2,13 +2,12 @@ import type { ScoredJob } from '@rolelight/domain';
 import type { ReactElement } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
 import { formatTimeAgo } from '../../../formatting/dates';
+import { NO_BREAK_SPACE } from '../../../formatting/text';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { CompanyLogo } from '../CompanyLogo';
 import { MatchScoreRing } from '../MatchScoreRing';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export function JobCardHeader({ job, score, isNew }: ScoredJob & { isNew: boolean }): ReactElement {
   const { getCurrentTime } = useServices();

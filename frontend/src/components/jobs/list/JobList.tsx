@@ -1,16 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useRefresh } from '../../../data/core/useConnection';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme';
-import { RefreshControl } from '../../ui/RefreshControl';
-import { RefreshableContent } from './RefreshableContent';
-
-// By default FlashList keeps the first visible card in place, which would hide a better match inserted above it.
-const SCROLL_ANCHORING = { disabled: true };
+import { CardList } from '../../lists/CardList';
+import { RefreshableContent } from '../../lists/RefreshableContent';
 
 interface JobListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' | 'keyExtractor'> {
   items: readonly Item[];
@@ -29,7 +24,6 @@ export function JobList<Item>({
   ...listProps
 }: JobListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
-  const { isRefreshing, onRefresh } = useRefresh();
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -37,27 +31,17 @@ export function JobList<Item>({
 
   if (items.length === 0) return <RefreshableContent>{emptyState}</RefreshableContent>;
   return (
-    <FlashList
+    <CardList
       ref={listRef}
       testID="job-list"
       data={items}
-      ItemSeparatorComponent={Separator}
-      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={hasTopPadding ? styles.content : styles.contentWithoutTopPadding}
+      contentContainerStyle={!hasTopPadding && styles.withoutTopPadding}
       {...listProps}
     />
   );
 }
 
-function Separator(): ReactElement {
-  return <View style={styles.separator} />;
-}
-
-const styles = StyleSheet.create({
-  content: { padding: spacing.lg },
-  contentWithoutTopPadding: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  separator: { height: spacing.md },
-});
+const styles = StyleSheet.create({ withoutTopPadding: { paddingTop: spacing.none } });

@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useProfileEditor } from '../../../data/profile';
 import { useSignInEmail } from '../../../data/session/auth';
+import { DraftBanner } from '../../forms/DraftBanner';
+import { pickChangedFields } from '../../forms/pickChangedFields';
+import { useDraftForm } from '../../forms/useDraftForm';
+import type { FormProps } from '../../forms/useDraftForm';
 import { Card } from '../../ui/Card';
 import { FormTextField } from '../../ui/FormTextField';
 import { IconText } from '../../ui/IconText';
-import { DraftBanner } from '../forms/DraftBanner';
-import { pickChangedFields } from '../forms/pickChangedFields';
-import { useDraftForm } from '../forms/useDraftForm';
-import type { FormProps } from '../forms/useDraftForm';
 import { PhoneField } from './PhoneField';
 
 export function BasicsForm({ profile, ...formProps }: FormProps & { profile: ProfileFields }): ReactElement {

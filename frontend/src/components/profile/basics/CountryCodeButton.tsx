@@ -2,11 +2,11 @@ import { getCallingCode, listCountries } from '@rolelight/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { borderWidths, createThemedStyles, spacing } from '../../../theme';
+import { OptionPickerSheet } from '../../forms/OptionPickerSheet';
+import type { PickerOption } from '../../forms/OptionPickerSheet';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { OptionPickerSheet } from '../forms/OptionPickerSheet';
-import type { PickerOption } from '../forms/OptionPickerSheet';
 
 function listCountryOptions(): PickerOption[] {
   return listCountries().map(({ code, name, alternativeNames, callingCode }) => ({

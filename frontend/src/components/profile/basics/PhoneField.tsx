@@ -3,8 +3,8 @@ import type { Basics, BasicsFormValues } from '@rolelight/domain';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import type { Control } from 'react-hook-form';
+import type { NextKeyProps } from '../../forms/useDraftForm';
 import { FormTextField } from '../../ui/FormTextField';
-import type { NextKeyProps } from '../forms/useDraftForm';
 import { CountryCodeButton } from './CountryCodeButton';
 
 interface PhoneFieldProps extends NextKeyProps {

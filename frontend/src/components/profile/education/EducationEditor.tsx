@@ -1,12 +1,12 @@
 import { listEducation, PROFILE_LIMITS } from '@rolelight/domain';
 import type { ProfileFields } from '@rolelight/domain';
 import type { ReactElement } from 'react';
+import { FormSheet } from '../../forms/FormSheet';
 import { Card } from '../../ui/Card';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { AddEntryButton } from '../AddEntryButton';
 import { EmptyListHint } from '../EmptyListHint';
 import { EntryList } from '../EntryList';
-import { FormSheet } from '../forms/FormSheet';
 import { useEntrySheet } from '../useEntrySheet';
 import { useRemoveEntryAction } from '../useRemoveEntryAction';
 import { EducationForm } from './EducationForm';

@@ -2,12 +2,12 @@ import { buildEducationFormValues, createEducationFormSchema } from '@rolelight/
 import type { ReactElement } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useProfileEditor } from '../../../data/profile';
+import { DraftBanner } from '../../forms/DraftBanner';
+import { FormYearField } from '../../forms/FormYearField';
+import { useDraftForm } from '../../forms/useDraftForm';
 import { FormTextField } from '../../ui/FormTextField';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { DraftBanner } from '../forms/DraftBanner';
-import { FormYearField } from '../forms/FormYearField';
-import { useDraftForm } from '../forms/useDraftForm';
 import { buildEntryDraftKey } from '../useEntrySheet';
 import type { EntryFormProps } from '../useEntrySheet';
 

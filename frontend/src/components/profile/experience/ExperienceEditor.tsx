@@ -2,14 +2,14 @@ import { listExperience, PROFILE_LIMITS } from '@rolelight/domain';
 import type { ProfileFields } from '@rolelight/domain';
 import type { ReactElement } from 'react';
 import { useProfileEditor } from '../../../data/profile';
+import { FormSheet } from '../../forms/FormSheet';
 import { Card } from '../../ui/Card';
 import { RadioRow } from '../../ui/RadioRow';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { AddEntryButton } from '../AddEntryButton';
 import { EmptyListHint } from '../EmptyListHint';
 import { EntryList } from '../EntryList';
-import { FormSheet } from '../forms/FormSheet';
-import { PendingChangeTag } from '../PendingChangeTag';
+import { PendingProfileMark } from '../PendingProfileMark';
 import { useEntrySheet } from '../useEntrySheet';
 import { useRemoveEntryAction } from '../useRemoveEntryAction';
 import { ExperienceForm } from './ExperienceForm';
@@ -42,10 +42,11 @@ export function ExperienceEditor({ profile }: { profile: ProfileFields }): React
           role="checkbox"
           title="I have no work experience yet"
           selected={profile.hasNoExperience}
-          trailing={<PendingChangeTag keys={['hasNoExperience']} />}
+
           onPress={() => editor.saveFields({ hasNoExperience: !profile.hasNoExperience })}
         />
       )}
+      <PendingProfileMark keys={['hasNoExperience']} />
       <ExperienceTotalCard profile={profile} />
       <FormSheet
         {...sheet.sheetProps}

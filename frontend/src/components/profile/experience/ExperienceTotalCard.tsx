@@ -5,14 +5,14 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useProfileEditor } from '../../../data/profile';
 import { formatExperienceMonths } from '../../../formatting/jobs';
+import { FormSheet } from '../../forms/FormSheet';
+import type { FormHandle } from '../../forms/useDraftForm';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
-import { FormSheet } from '../forms/FormSheet';
-import type { FormHandle } from '../forms/useDraftForm';
-import { PendingChangeTag } from '../PendingChangeTag';
+import { PendingProfileMark } from '../PendingProfileMark';
 import { ExperienceTotalForm } from './ExperienceTotalForm';
 
 export function ExperienceTotalCard({ profile }: { profile: ProfileFields }): ReactElement {
@@ -32,7 +32,7 @@ export function ExperienceTotalCard({ profile }: { profile: ProfileFields }): Re
       </SectionLabel>
       <Row justify="space-between">
         <Text variant="heading">{formatExperienceMonths(totalMonths)}</Text>
-        <PendingChangeTag keys={['experienceMonthsOverride']} />
+        <PendingProfileMark keys={['experienceMonthsOverride']} />
       </Row>
       <Text variant="caption" color="textMuted">
         {isOverridden ? 'Set by you.' : 'Added up from your roles.'} It counts towards your match scores.

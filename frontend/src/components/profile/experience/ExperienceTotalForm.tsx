@@ -1,13 +1,13 @@
 import { buildExperienceTotalFormValues, createExperienceTotalFormSchema } from '@rolelight/domain';
 import type { ReactElement } from 'react';
 import { useProfileEditor } from '../../../data/profile';
+import { DraftBanner } from '../../forms/DraftBanner';
+import { useDraftForm } from '../../forms/useDraftForm';
+import type { FormProps } from '../../forms/useDraftForm';
 import { FormTextField } from '../../ui/FormTextField';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { DraftBanner } from '../forms/DraftBanner';
-import { useDraftForm } from '../forms/useDraftForm';
-import type { FormProps } from '../forms/useDraftForm';
 
 export function ExperienceTotalForm({ totalMonths, ...formProps }: FormProps & { totalMonths: number }): ReactElement {
   const editor = useProfileEditor();

@@ -1,11 +1,11 @@
 import { MONTH_NAMES } from '@rolelight/domain';
 import type { ReactElement } from 'react';
 import { createThemedStyles, radius, sizes } from '../../../theme';
+import type { SheetVisibility } from '../../forms/FormSheet';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import type { SheetVisibility } from '../forms/FormSheet';
 
 interface MonthSheetProps extends SheetVisibility {
   title: string;

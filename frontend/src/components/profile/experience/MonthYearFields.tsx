@@ -4,10 +4,10 @@ import { useImperativeHandle, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { Control } from 'react-hook-form';
+import { FormYearField } from '../../forms/FormYearField';
 import { Row } from '../../ui/Row';
 import { SelectField } from '../../ui/SelectField';
 import { Stack } from '../../ui/Stack';
-import { FormYearField } from '../forms/FormYearField';
 import { MonthSheet } from './MonthSheet';
 
 const BOUNDARY_LABELS = { start: 'Start', end: 'End' };

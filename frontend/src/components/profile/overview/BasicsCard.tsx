@@ -1,7 +1,7 @@
 import { BASICS_FIELD_NAMES, BASICS_LABELS, formatPhoneNumber } from '@rolelight/domain';
 import type { Basics } from '@rolelight/domain';
 import type { ReactElement } from 'react';
-import { PendingChangeTag } from '../PendingChangeTag';
+import { PendingProfileMark } from '../PendingProfileMark';
 import { DetailRow } from './DetailRow';
 import { SectionCard } from './SectionCard';
 
@@ -13,7 +13,7 @@ export function BasicsCard({ basics }: { basics: Basics }): ReactElement {
       <DetailRow label={BASICS_LABELS.email} value={basics.email} />
       <DetailRow label={BASICS_LABELS.phone} value={formatPhoneNumber(basics.phone)} />
       <DetailRow label={BASICS_LABELS.city} value={basics.city} />
-      <PendingChangeTag keys={BASICS_FIELD_NAMES} />
+      <PendingProfileMark keys={BASICS_FIELD_NAMES} />
     </SectionCard>
   );
 }

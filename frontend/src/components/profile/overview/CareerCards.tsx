@@ -7,7 +7,7 @@ import { Stack } from '../../ui/Stack';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { EntryList } from '../EntryList';
-import { PendingChangeTag } from '../PendingChangeTag';
+import { PendingProfileMark } from '../PendingProfileMark';
 import { SectionCard } from './SectionCard';
 
 function SkillTags({ kind, skills }: { kind: SkillKind; skills: Skill[] }): ReactElement | null {
@@ -38,7 +38,7 @@ export function CareerCards({ profile }: { profile: ProfileFields }): ReactEleme
         {SKILL_KINDS.map((kind) => (
           <SkillTags key={kind} kind={kind} skills={listSkills(profile, kind)} />
         ))}
-        <PendingChangeTag keys={['skills']} />
+        <PendingProfileMark keys={['skills']} />
       </SectionCard>
       <SectionCard section="experience">
         {roles.length === 0 && (

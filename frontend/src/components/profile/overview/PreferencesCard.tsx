@@ -4,7 +4,7 @@ import { useIsEditPending } from '../../../data/queue/useEditQueue';
 import { useSalary } from '../../../data/salary';
 import { formatNoticePeriod, formatWorkModes } from '../../../formatting/profile';
 import { formatSalaryAmount } from '../../../formatting/salary';
-import { PendingChangeTag } from '../PendingChangeTag';
+import { PendingProfileMark } from '../PendingProfileMark';
 import { DetailRow } from './DetailRow';
 import { SectionCard } from './SectionCard';
 
@@ -23,7 +23,7 @@ export function PreferencesCard({ profile }: { profile: ProfileFields }): ReactE
       <DetailRow label="Expected salary" value={formatSalaryField(salary, 'expectedSalary')} />
       <DetailRow label="Notice period" value={formatNoticePeriod(profile.noticePeriodDays)} />
       <DetailRow label="Work mode" value={formatWorkModes(profile.preferredWorkModes)} />
-      <PendingChangeTag keys={['noticePeriodDays', 'preferredWorkModes']} isPending={isSalaryPending} />
+      <PendingProfileMark keys={['noticePeriodDays', 'preferredWorkModes']} isPending={isSalaryPending} />
     </SectionCard>
   );
 }

@@ -2,9 +2,9 @@ import { listCurrencies } from '@rolelight/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { OptionPickerSheet } from '../../forms/OptionPickerSheet';
+import type { PickerOption } from '../../forms/OptionPickerSheet';
 import { SelectField } from '../../ui/SelectField';
-import { OptionPickerSheet } from '../forms/OptionPickerSheet';
-import type { PickerOption } from '../forms/OptionPickerSheet';
 import type { PreferencesControl } from './control';
 
 function listCurrencyOptions(): PickerOption[] {

@@ -2,8 +2,8 @@ import { parseSalaryAmount } from '@rolelight/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { formatSalaryAmount } from '../../../formatting/salary';
+import type { NextKeyProps } from '../../forms/useDraftForm';
 import { FormTextField } from '../../ui/FormTextField';
-import type { NextKeyProps } from '../forms/useDraftForm';
 import type { PreferencesControl } from './control';
 
 interface SalaryFieldProps extends NextKeyProps {

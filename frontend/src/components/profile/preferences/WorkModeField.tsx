@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { WORK_MODE_LABELS } from '../../../formatting/jobs';
 import { Chip } from '../../ui/Chip';
+import { ChipRow } from '../../ui/ChipRow';
 import { Field } from '../../ui/Field';
-import { ChipRow } from '../ChipRow';
 import type { PreferencesControl } from './control';
 
 export function WorkModeField({ control }: { control: PreferencesControl }): ReactElement {

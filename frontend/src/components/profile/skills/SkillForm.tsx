@@ -12,11 +12,11 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useProfileEditor, useProfileFields } from '../../../data/profile';
 import { SKILL_KIND_LABELS } from '../../../formatting/profile';
+import { DraftBanner } from '../../forms/DraftBanner';
+import { FormSegmentedField } from '../../forms/FormSegmentedField';
+import { useDraftForm } from '../../forms/useDraftForm';
+import type { FormProps } from '../../forms/useDraftForm';
 import { FormTextField } from '../../ui/FormTextField';
-import { DraftBanner } from '../forms/DraftBanner';
-import { FormSegmentedField } from '../forms/FormSegmentedField';
-import { useDraftForm } from '../forms/useDraftForm';
-import type { FormProps } from '../forms/useDraftForm';
 import { buildEntryDraftKey } from '../useEntrySheet';
 import { CommonSpellingBanner } from './CommonSpellingBanner';
 

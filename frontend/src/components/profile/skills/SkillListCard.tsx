@@ -4,11 +4,11 @@ import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 import { formatSkillProficiency, SKILL_KIND_LABELS } from '../../../formatting/profile';
 import { Card } from '../../ui/Card';
-import { Divider } from '../../ui/Divider';
+import { DividedRows } from '../../ui/DividedRows';
 import { ListRow } from '../../ui/ListRow';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
-import { PendingChangeTag } from '../PendingChangeTag';
+import { PendingProfileMark } from '../PendingProfileMark';
 
 const EMPTY_MESSAGES: Record<SkillKind, string> = {
   primary: 'What you want to be hired for. Add one to see your matches.',
@@ -28,18 +28,20 @@ export function SkillListCard({ kind, skills, onSelect }: SkillListCardProps): R
         {`${SKILL_KIND_LABELS[kind]} skills`}
       </SectionLabel>
       {skills.length === 0 && <Text color="textMuted">{EMPTY_MESSAGES[kind]}</Text>}
-      {skills.map((skill, index) => (
-        <Fragment key={skill.id}>
-          {index > 0 && <Divider />}
-          <ListRow
-            title={skill.name}
-            subtitle={formatSkillProficiency(skill)}
-            trailing={<PendingChangeTag keys={[skill.id]} />}
-            accessoryIcon="ellipsis-horizontal"
-            onPress={() => onSelect(skill)}
-          />
-        </Fragment>
-      ))}
+      <DividedRows>
+        {skills.map((skill) => (
+          <Fragment key={skill.id}>
+            <ListRow
+              title={skill.name}
+              subtitle={formatSkillProficiency(skill)}
+
+              accessoryIcon="ellipsis-horizontal"
+              onPress={() => onSelect(skill)}
+            />
+            <PendingProfileMark keys={[skill.id]} />
+          </Fragment>
+        ))}
+      </DividedRows>
     </Card>
   );
 }

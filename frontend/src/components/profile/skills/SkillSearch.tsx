@@ -3,9 +3,9 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useSkillSuggestions } from '../../../data/jobs/suggestions';
 import { Chip } from '../../ui/Chip';
+import { ChipRow } from '../../ui/ChipRow';
 import { SearchField } from '../../ui/SearchField';
 import { Stack } from '../../ui/Stack';
-import { ChipRow } from '../ChipRow';
 
 interface SkillSearchProps {
   heldNames: string[];

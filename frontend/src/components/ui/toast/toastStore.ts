@@ -1,5 +1,6 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 import { createStore, type StoreApi } from 'zustand';
+import { useRequiredContext } from '../../../contexts/useRequiredContext';
 import type { ButtonAction } from '../Button';
 
 export interface ToastOptions {
@@ -35,7 +36,5 @@ export function createToastStore(): StoreApi<ToastState> {
 export const ToastStoreContext = createContext<StoreApi<ToastState> | null>(null);
 
 export function useToastStore(): StoreApi<ToastState> {
-  const store = use(ToastStoreContext);
-  if (!store) throw new Error('useToastStore requires a ToastProvider ancestor');
-  return store;
+  return useRequiredContext(ToastStoreContext, 'ToastStoreContext');
 }

@@ -3,11 +3,11 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../theme';
-import { RadioRow } from '../../ui/RadioRow';
-import { SearchField } from '../../ui/SearchField';
-import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
+import { spacing } from '../../theme';
+import { RadioRow } from '../ui/RadioRow';
+import { SearchField } from '../ui/SearchField';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 import type { SheetVisibility } from './FormSheet';
 
 export interface PickerOption {

@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '../ui/Row';
+import { Row } from './Row';
 
 /** Shares the width between buttons, and stacks them when their labels do not fit on one line. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {

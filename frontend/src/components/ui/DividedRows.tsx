@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { Divider } from '../ui/Divider';
+import { Divider } from './Divider';
 
 /** Puts a Divider between keyed rows. */
 export function DividedRows({ children }: { children: ReactElement[] }): ReactElement[] {

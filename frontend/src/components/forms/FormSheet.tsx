@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode, RefObject } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../ui/Button';
-import type { ButtonAction } from '../../ui/Button';
-import { Row } from '../../ui/Row';
-import { Sheet } from '../../ui/Sheet';
+import { Button } from '../ui/Button';
+import type { ButtonAction } from '../ui/Button';
+import { Row } from '../ui/Row';
+import { Sheet } from '../ui/Sheet';
 import type { FormHandle } from './useDraftForm';
 
 export interface SheetVisibility {

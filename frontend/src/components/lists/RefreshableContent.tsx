@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useRefresh } from '../../../data/core/useConnection';
-import { RefreshControl } from '../../ui/RefreshControl';
-import { ScreenContent } from '../../ui/ScreenContent';
+import { useRefresh } from '../../data/core/useConnection';
+import { RefreshControl } from '../ui/RefreshControl';
+import { ScreenContent } from '../ui/ScreenContent';
 
 /** Keeps pull-to-refresh available where a list has no rows. */
 export function RefreshableContent({ children }: { children: ReactNode }): ReactElement {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../ui/Banner';
+import { Banner } from '../ui/Banner';
 import type { DraftState } from './useDraftForm';
 
 export function DraftBanner({ hasRestoredDraft, discardDraft }: DraftState): ReactElement | null {

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { FormTextField } from '../../ui/FormTextField';
-import { Stack } from '../../ui/Stack';
+import { FormTextField } from '../ui/FormTextField';
+import { Stack } from '../ui/Stack';
 
 /** Shares the width of a Row with its sibling. */
 export function FormYearField<Values extends FieldValues, Output>(

@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import type { Control, FieldErrors, FieldPath, FieldPathValue, FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { z } from 'zod';
-import { useFormDraft } from '../../../data/drafts';
-import type { FormDraft } from '../../../data/queue/edit';
-import { playErrorHaptic } from '../../ui/haptics';
+import { useFormDraft } from '../../data/drafts';
+import type { FormDraft } from '../../data/queue/edit';
+import { playErrorHaptic } from '../ui/haptics';
 import { pickChangedFields } from './pickChangedFields';
 
 // A draft holds only the changed fields, so that restoring it cannot undo a change made elsewhere.

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { Field } from '../../ui/Field';
-import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Field } from '../ui/Field';
+import { SegmentedControl } from '../ui/SegmentedControl';
 
 interface FormSegmentedFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

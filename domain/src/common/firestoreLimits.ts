@@ -1,0 +1,1 @@
+export const IN_FILTER_MAX_VALUE_COUNT = 30;
