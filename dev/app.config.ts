@@ -7,6 +7,8 @@ const config: ExpoConfig = {
   ...appConfig,
   name: 'Rolelight Dev',
   platforms: ['ios', 'android', 'web'],
+  // It comes first because the production configuration replaces a plugin of this name that has not run yet.
+  plugins: ['expo-dev-client', ...(appConfig.plugins ?? [])],
   web: { output: 'single', favicon: appConfig.icon },
 };
 

@@ -106,6 +106,7 @@ const config: ExpoConfig = {
     ],
     // The job index is at most 64 shards of 1 MiB, so it cannot take the space that the edit queue needs.
     [`${PLUGIN_DIRECTORY}/withAsyncStorageLimit.js`, { megabytes: 100 }],
+    `${PLUGIN_DIRECTORY}/withoutDevClient.js`,
   ],
   extra: {
     // src/services/core/configuration.ts names and validates these.

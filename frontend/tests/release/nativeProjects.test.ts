@@ -74,8 +74,8 @@ describe('the Android project', () => {
     expect(AndroidConfig.Manifest.getMainApplication(manifest).$['android:usesCleartextTraffic']).toBeUndefined();
   });
 
-  it('opens rolelight links', () => {
-    expect(AndroidConfig.Scheme.getSchemesFromManifest(manifest)).toContain('rolelight');
+  it('opens only rolelight links', () => {
+    expect(AndroidConfig.Scheme.getSchemesFromManifest(manifest)).toEqual(['rolelight']);
   });
 
   it('has the application id', () => {
@@ -132,8 +132,15 @@ describe('the iOS project', () => {
     expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
   });
 
-  it('opens rolelight links', () => {
-    expect(infoPlist.CFBundleURLTypes.flatMap((urlType) => urlType.CFBundleURLSchemes)).toContain('rolelight');
+  it('opens only its own links', () => {
+    expect(infoPlist.CFBundleURLTypes.flatMap((urlType) => urlType.CFBundleURLSchemes)).toEqual([
+      'rolelight',
+      'app.rolelight.candidate',
+    ]);
+  });
+
+  it('searches for no development server', () => {
+    expect(infoPlist.NSBonjourServices).toBeUndefined();
   });
 
   it('has the bundle identifier', () => {
