@@ -26,6 +26,14 @@ configure({ asyncUtilTimeout: 30_000 });
 // Firestore logs every dropped connection and refused write, which tests cause on purpose.
 setLogLevel('silent');
 
+// After a failed request, Firebase Auth leaves that request's timer running, which would keep Jest's worker alive.
+const AUTH_REQUEST_TIMEOUT_MS = 30_000;
+const startTimer = globalThis.setTimeout;
+globalThis.setTimeout = (callback, delayMs, ...callbackArguments) => {
+  const timer = startTimer(callback, delayMs, ...callbackArguments);
+  return delayMs === AUTH_REQUEST_TIMEOUT_MS ? timer.unref() : timer;
+};
+
 // Listeners update the app whenever the emulators answer, so those updates cannot be wrapped in act().
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
