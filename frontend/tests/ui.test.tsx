@@ -1,4 +1,5 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { loadAsync } from 'expo-font';
 import { AccessibilityInfo, Modal, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -12,6 +13,7 @@ import { useToast } from '../src/components/ui/ToastProvider';
 import { UiProviders } from '../src/components/ui/UiProviders';
 import { ServicesContext } from '../src/contexts/ServicesContext';
 import { OfflineError } from '../src/data/core/connection';
+import { RootStack } from '../src/navigation/RootStack';
 import { fontSources } from '../src/theme/fontSources';
 
 function renderWithProviders(element) {
@@ -52,6 +54,24 @@ describe('Sheet', () => {
     await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
   });
 
+  it('calls onClose when another screen opens', () => {
+    const navigationRef = createNavigationContainerRef();
+    screen.rerender(
+      <NavigationContainer ref={navigationRef}>
+        <RootStack.Navigator>
+          <RootStack.Screen name="AllJobs">
+            {() => <Sheet isVisible title="Filters" onClose={onClose} />}
+          </RootStack.Screen>
+          <RootStack.Screen name="Settings">{() => null}</RootStack.Screen>
+        </RootStack.Navigator>
+      </NavigationContainer>,
+    );
+
+    act(() => navigationRef.navigate('Settings'));
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
   it('keeps its last content during the exit animation', () => {
     screen.rerender(<Sheet isVisible={false} title="" onClose={onClose} />);
 
@@ -62,6 +82,14 @@ describe('Sheet', () => {
     screen.rerender(<Sheet isVisible={false} title="Filters" onClose={onClose} />);
 
     await waitFor(() => expect(screen.queryAllByText('Filters', { includeHiddenElements: true }).length).toBe(0));
+  });
+});
+
+describe('Text', () => {
+  it('stops growing at 200% of its size', () => {
+    renderWithProviders(<Text>Matched jobs</Text>);
+
+    expect(screen.getByText('Matched jobs')).toHaveProp('maxFontSizeMultiplier', 2);
   });
 });
 

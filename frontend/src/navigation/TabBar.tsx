@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { TAB_LIST_PROPS } from '../components/ui/tabListProps';
 import { borderWidths, createThemedStyles, spacing } from '../theme';
 import { TabBarItem } from './TabBarItem';
 import type { TabParamList } from './types';
@@ -9,7 +10,7 @@ import type { TabParamList } from './types';
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
+    <View {...TAB_LIST_PROPS} style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
 

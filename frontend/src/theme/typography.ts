@@ -33,5 +33,8 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** iOS offers up to 357%, at which a fixed header and footer leave no height for the content. */
+export const MAX_FONT_SCALE = 2;
+
 /** Large styles grow less, as in both platforms' own type scales, so that a word still fits on a line. */
 export const maxFontScales: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.4, heading: 1.6 };

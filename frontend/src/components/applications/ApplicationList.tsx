@@ -5,6 +5,7 @@ import type { ButtonAction } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { Row } from '../ui/Row';
+import { TAB_LIST_PROPS } from '../ui/tabListProps';
 import { ApplicationCard } from './ApplicationCard';
 
 const GROUP_ORDER: ApplicationGroup[] = ['active', 'offers', 'closed'];
@@ -36,7 +37,7 @@ export function ApplicationList({ progressList, now, emptyAction }: ApplicationL
   const { emptyTitle, emptyMessage } = TEXTS_BY_GROUP[visibleGroup];
 
   const groupTabs = (
-    <Row role="tablist" aria-label="Application groups" wrap>
+    <Row {...TAB_LIST_PROPS} aria-label="Application groups" wrap>
       {GROUP_ORDER.map((group) => (
         <Chip
           key={group}

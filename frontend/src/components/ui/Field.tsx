@@ -27,7 +27,7 @@ export function Field({
 }: FieldProps & { children: ReactNode }): ReactElement {
   return (
     <Stack style={styles.field}>
-      <Row justify="space-between">
+      <Row justify="space-between" wrap>
         <Text variant="fieldLabel">{label}</Text>
         {labelAction && (
           <Touchable onPress={labelAction.onPress} style={styles.labelAction}>

@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { sizes, useTheme } from '../../theme';
+import { MAX_FONT_SCALE, sizes, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { useInputStyles } from './useInputStyles';
@@ -26,6 +26,7 @@ export function SearchField({ label, variant = 'surface', ...inputProps }: Searc
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.progress}
         keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -16,8 +16,8 @@ interface SectionLabelProps {
 
 export function SectionLabel({ children, detail, action }: SectionLabelProps): ReactElement {
   return (
-    <Row>
-      <Text role="heading" variant="label" color="accent" style={styles.label}>
+    <Row justify="space-between" wrap={!action}>
+      <Text role="heading" variant="label" color="accent">
         {children}
       </Text>
       {detail ? (
@@ -31,7 +31,6 @@ export function SectionLabel({ children, detail, action }: SectionLabelProps): R
 }
 
 const styles = StyleSheet.create({
-  label: { flexGrow: 1 },
   // The touch target extends into the card's padding, so that it does not make the row taller.
   action: { margin: -spacing.md, marginLeft: spacing.none },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, useTheme, type ColorRole } from '../../theme';
+import { TAB_LIST_PROPS } from './tabListProps';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -38,7 +39,7 @@ export function SegmentedControl<Value extends string>({
   const hasTabs = variant === 'header';
   return (
     <View
-      role={hasTabs ? 'tablist' : 'radiogroup'}
+      {...(hasTabs ? TAB_LIST_PROPS : { role: 'radiogroup' })}
       aria-label={label}
       style={[styles.track, { backgroundColor: colors[track] }]}
     >

@@ -1,4 +1,5 @@
-import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { motionDurationsMs } from '../../theme';
@@ -23,6 +24,13 @@ export function Sheet(props: SheetProps): ReactElement | null {
     const timeoutId = setTimeout(() => setVisibleProps(null), motionDurationsMs.exit);
     return () => clearTimeout(timeoutId);
   }, [isClosing]);
+
+  // The sheet's window is outside the navigator, so it would cover a screen that a notification or a link opens.
+  const navigation = use(NavigationContext);
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    return navigation?.addListener('blur', () => onClose());
+  }, [isVisible, navigation, onClose]);
 
   if (!visibleProps) return null;
   return (

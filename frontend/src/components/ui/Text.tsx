@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { maxFontScales, typography, useTheme, type ColorRole, type TextVariant } from '../../theme';
+import { MAX_FONT_SCALE, maxFontScales, typography, useTheme, type ColorRole, type TextVariant } from '../../theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -12,7 +12,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...textPr
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScales[variant]}
+      maxFontSizeMultiplier={maxFontScales[variant] ?? MAX_FONT_SCALE}
       // flexShrink makes long text wrap inside a row instead of overflowing it.
       style={[typography[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
       {...textProps}

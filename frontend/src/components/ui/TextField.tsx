@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { useTheme } from '../../theme';
+import { MAX_FONT_SCALE, useTheme } from '../../theme';
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { useInputStyles } from './useInputStyles';
@@ -39,6 +39,7 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.progress}
           keyboardAppearance={scheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -34,6 +34,7 @@ export const useInputStyles = createThemedStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multilineInput: { minHeight: 120, maxHeight: 220, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  // The text scrolls inside. An input that grew while typing would move its caret under the keyboard.
+  multilineInput: { height: 144, paddingVertical: spacing.md, textAlignVertical: 'top' },
   trailingButton: { marginRight: -spacing.md },
 }));

@@ -36,7 +36,13 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const { backdropStyle, panelStyle, dragGesture } = useSheetMotion(isVisible, onClose);
   return (
-    <View aria-hidden={!isVisible} onAccessibilityEscape={onClose} style={[styles.fill, !isVisible && styles.closing]}>
+    <View
+      aria-hidden={!isVisible}
+      onAccessibilityEscape={onClose}
+      // A flattened view does not exist natively, so it would not receive VoiceOver's escape gesture.
+      collapsable={false}
+      style={[styles.fill, !isVisible && styles.closing]}
+    >
       <Animated.View aria-hidden style={[styles.backdrop, backdropStyle]}>
         <Pressable testID="sheet-backdrop" tabIndex={-1} onPress={() => onClose()} style={styles.fill} />
       </Animated.View>
