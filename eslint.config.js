@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const { configs: typescriptConfigs } = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/tests/**', 'e2e/**'];
+const TEST_FILES = ['**/*.{test,spec}.{ts,tsx}', '**/tests/**', 'e2e/**'];
 
 const DEV_IMPORTS = { regex: '(^@rolelight|\\.\\.)/dev(/|$)', message: 'Production code imports nothing from dev/.' };
 const BACKEND_IMPORTS = { regex: '(^@rolelight|\\.\\.)/backend(/|$)', message: 'Share code through domain/.' };
@@ -62,6 +62,8 @@ module.exports = defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'max-lines': ['error', 300],
+      // Playwright requires the pattern for a fixture that has no dependencies.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
   {

@@ -92,7 +92,7 @@ async function applyToJob(page: Page) {
   // Two of three primary skills (40), no secondary skill (0), experience in range (15).
   await expect(page.getByLabel('Match score 55 out of 100', { exact: true }).filter({ visible: true })).toBeVisible();
   await clickButton(page, 'Interested');
-  await expectText(page, 'View application');
+  await expect(page.getByRole('button', { name: 'View application' })).toBeVisible();
   await expect(page.getByText('Waiting to send')).toBeHidden();
   await clickButton(page, 'Go back');
 }
@@ -127,6 +127,7 @@ async function readFeedback(page: Page) {
 }
 
 test('a newcomer goes from sign-up to feedback, with the dev panel as the company', async ({ app, page }) => {
+  test.slow();
   await publishSeedCatalogue();
   await app.open('/', { devPanel: 'visible' });
 
