@@ -13,7 +13,7 @@ async function loadNextInterview({ auth, firestore }: FirebaseClients): Promise<
   await auth.authStateReady();
   const companyId = (await auth.currentUser?.getIdTokenResult())?.claims.companyId;
   if (typeof companyId !== 'string')
-    throw new Error('Open the address that `npm run employer -- interviewer-link` prints.');
+    throw new Error('Open the address that `npm run employer -- interviewer-link APPLICATION` prints.');
   const { docs } = await getDocs(query(collection(firestore, 'interviews'), where('companyId', '==', companyId)));
   const [nextInterview] = docs
     .map((document) => interviewSchema.parse({ ...document.data(), id: document.id }))

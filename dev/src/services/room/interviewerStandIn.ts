@@ -1,18 +1,13 @@
 import { admitParticipant } from '@rolelight/backend';
-import { getParticipantsPath, interviewSchema, type Interview, type Presence } from '@rolelight/domain';
+import { getParticipantsPath, interviewSchema, type Presence } from '@rolelight/domain';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { readRecord } from '../../database/records';
 
 const INTERVIEWERS = [
   { uid: 'stand-in-interviewer-1', displayName: 'Priya Raman' },
   { uid: 'stand-in-interviewer-2', displayName: 'Jonas Weber' },
   { uid: 'stand-in-interviewer-3', displayName: 'Amara Okafor-Lindqvist' },
 ];
-
-async function readInterview(firestore: Firestore, interviewId: string): Promise<Interview> {
-  const snapshot = await firestore.collection('interviews').doc(interviewId).get();
-  if (!snapshot.exists) throw new Error(`interview ${interviewId} does not exist`);
-  return interviewSchema.parse({ ...snapshot.data(), id: interviewId });
-}
 
 async function readPresentInterviewers(firestore: Firestore, roomName: string): Promise<QueryDocumentSnapshot[]> {
   const participants = firestore.collection(getParticipantsPath(roomName));
@@ -21,7 +16,7 @@ async function readPresentInterviewers(firestore: Firestore, roomName: string): 
 
 /** Admits the next stand-in interviewer as connected. Only the fake room shows them, since they send no media. */
 export async function joinAsInterviewer(firestore: Firestore, interviewId: string): Promise<void> {
-  const { companyId, roomName } = await readInterview(firestore, interviewId);
+  const { companyId, roomName } = await readRecord('interviews', interviewId, interviewSchema);
   const presentUids = (await readPresentInterviewers(firestore, roomName)).map(({ id }) => id);
   const interviewer = INTERVIEWERS.find(({ uid }) => !presentUids.includes(uid));
   if (!interviewer) throw new Error(`interview ${interviewId} already has ${INTERVIEWERS.length} interviewers`);
@@ -32,7 +27,7 @@ export async function joinAsInterviewer(firestore: Firestore, interviewId: strin
 }
 
 export async function leaveAsInterviewer(firestore: Firestore, interviewId: string): Promise<void> {
-  const { roomName } = await readInterview(firestore, interviewId);
+  const { roomName } = await readRecord('interviews', interviewId, interviewSchema);
   const lastInterviewer = (await readPresentInterviewers(firestore, roomName)).at(-1);
   if (!lastInterviewer) throw new Error(`interview ${interviewId} has no interviewer in its room`);
   await lastInterviewer.ref.update({ isPresent: false });

@@ -21,7 +21,7 @@ export interface PeerOptions {
 export interface Peer {
   readonly status: PeerStatus;
   readonly remoteStream: RtcStream | null;
-  setOutgoingMedia(stream: RtcStream, includesVideo: boolean): void;
+  setOutgoingMedia(stream: RtcStream, isVideoRequested: boolean): void;
   getConnectionStats(): Promise<ConnectionStats>;
   close(): void;
 }

@@ -1,8 +1,9 @@
 import { RECONNECT_TIMEOUT_MS, SECOND_MS, type ConnectionStats, type PeerStatus } from '@rolelight/domain';
 import type { Peer, PeerOptions } from '../call/types';
 import { Negotiator } from './Negotiator';
+import { OutgoingMedia } from './OutgoingMedia';
 import { parseConnectionStats } from './parseConnectionStats';
-import type { RtcPeerConnection, RtcSender, RtcStream } from './types';
+import type { RtcPeerConnection, RtcStream } from './types';
 
 // An ICE restart is repeated early when it found no candidates, and late when its checks may still succeed.
 const ICE_GATHERING_TIMEOUT_MS = 2 * SECOND_MS;
@@ -15,7 +16,7 @@ export class WebRtcPeer implements Peer {
   status: PeerStatus = 'connecting';
   remoteStream: RtcStream | null = null;
   private readonly negotiator: Negotiator;
-  private readonly sendersByKind = new Map<string, RtcSender>();
+  private readonly outgoingMedia: OutgoingMedia;
   private restartTimer: ReturnType<typeof setTimeout> | undefined;
   private signalTimer: ReturnType<typeof setTimeout> | undefined;
   private isClosed = false;
@@ -30,22 +31,18 @@ export class WebRtcPeer implements Peer {
     connection.addEventListener('track', ({ streams }) => {
       this.remoteStream = streams[0] ?? this.remoteStream;
     });
-    for (const track of localStream.getTracks()) {
-      this.sendersByKind.set(track.kind, connection.addTrack(track, localStream));
-    }
+    this.outgoingMedia = new OutgoingMedia(connection, localStream, (error) => {
+      if (!this.isClosed) onError(error);
+    });
     this.startSignalTimer(FIRST_SIGNAL_TIMEOUT_MS);
     if (!isOfferer) return;
     // An answer cannot add a media section, so an offerer without a camera still has to offer one for video.
-    if (!this.sendersByKind.has('video')) connection.addTransceiver('video', { direction: 'recvonly' });
+    if (!this.outgoingMedia.hasVideoSender()) connection.addTransceiver('video', { direction: 'recvonly' });
     this.negotiator.sendOffer();
   }
 
-  setOutgoingMedia(stream: RtcStream, includesVideo: boolean): void {
-    const tracks = stream.getTracks().filter(({ kind }) => kind === 'audio' || includesVideo);
-    for (const [kind, sender] of this.sendersByKind) {
-      const outgoingTrack = tracks.find((track) => track.kind === kind) ?? null;
-      if (sender.track !== outgoingTrack) sender.replaceTrack(outgoingTrack).catch(this.options.onError);
-    }
+  setOutgoingMedia(stream: RtcStream, isVideoRequested: boolean): void {
+    this.outgoingMedia.update({ stream, isVideoRequested });
   }
 
   async getConnectionStats(): Promise<ConnectionStats> {
@@ -63,10 +60,12 @@ export class WebRtcPeer implements Peer {
     if (this.isClosed) return;
     if (this.connection.connectionState === 'connected') {
       this.clearTimers();
+      this.outgoingMedia.update({ isInterrupted: false });
       this.setStatus('connected');
     } else if (this.status === 'connected') {
       this.startSignalTimer(NEXT_SIGNAL_TIMEOUT_MS);
       this.scheduleIceRestart(0);
+      this.outgoingMedia.update({ isInterrupted: true });
       this.setStatus('reconnecting');
     }
   }

@@ -30,9 +30,15 @@ export interface RtcMediaDevices {
   releaseStream(stream: RtcStream): void;
 }
 
+interface RtcSendParameters {
+  encodings: { active?: boolean }[];
+}
+
 export interface RtcSender {
   readonly track: RtcTrack | null;
   replaceTrack(track: RtcTrack | null): Promise<void>;
+  getParameters(): RtcSendParameters;
+  setParameters(parameters: RtcSendParameters): Promise<void>;
 }
 
 interface RtcStatsEntry {
