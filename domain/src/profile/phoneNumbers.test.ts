@@ -7,6 +7,8 @@ it.each([
   ['(020) 7946-0958', 'gb'],
   ['+44 (0)20 7946 0958', 'DE'],
   ['0044 20 7946 0958', 'US'],
+  ['(0044) 20 7946 0958', 'US'],
+  ['＋４４ ２０ ７９４６ ０９５８', 'JP'],
   ['\u202a+44 20 7946 0958\u202c', ''],
 ])('parses %j with country %j', (text, countryCode) => {
   expect(parsePhoneNumber(text, countryCode)).toBe('+442079460958');

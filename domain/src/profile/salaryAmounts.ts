@@ -13,11 +13,15 @@ const MULTIPLIERS = new Map([
   ['million', 1e6],
   ['cr', 1e7],
   ['crore', 1e7],
+  ['crores', 1e7],
 ]);
 
 const AMOUNT_PATTERN = /^(\D*)(\d(?:[\d.,'’ ]*\d)?)(\D*)$/;
 const CURRENCY_SIGN_PATTERN = /[$£¥֏฿\u20a0-\u20cf]/g;
 const PREFIXED_DOLLAR_PATTERN = /^[a-z]{1,2}\$/;
+// Marks a whole amount, as in `85.000,-` and `12,00,000/-`.
+const NO_FRACTION_MARK_PATTERN = /^[.,/][-–]+/;
+const PER_YEAR_PATTERN = /(\/ ?(year|yr)| (per|a) (year|annum)| p\.? ?a\.?)$/;
 // One or two digits after the last separator are a fraction; three are a group of thousands.
 const FRACTION_PATTERN = /^(.+)([.,])(\d{1,2})$/;
 // Groups of three digits, or the Indian system's groups of two before a last group of three.
@@ -48,7 +52,7 @@ function splitWords(text: string): string[] {
 export function parseSalaryAmount(text: string): number | null {
   const normalizedText = normalizeDigits(text).trim().toLowerCase().replace(PREFIXED_DOLLAR_PATTERN, '');
   const [, prefix = '', numberText = '', suffix = ''] = AMOUNT_PATTERN.exec(normalizedText) ?? [];
-  const suffixWords = splitWords(suffix);
+  const suffixWords = splitWords(suffix.replace(NO_FRACTION_MARK_PATTERN, '').replace(PER_YEAR_PATTERN, ''));
   const multiplier = MULTIPLIERS.get(suffixWords[0] ?? '');
   const otherWords = [...splitWords(prefix), ...suffixWords.slice(multiplier ? 1 : 0)];
   const amount = parseGroupedNumber(numberText);

@@ -29,6 +29,10 @@ describe('work', () => {
     expect(parseWorkEntry({ endDate }).experience).toMatchObject([{ endDate: null, current: true }]);
   });
 
+  it('does not read an end date that is an object as a current role', () => {
+    expect(parseWorkEntry({ endDate: { from: 'spring' } }).notices).toMatchObject([{ outcome: 'skipped' }]);
+  });
+
   it('reads the company key of older files', () => {
     expect(parseWorkEntry({ name: undefined, company: 'Tidewater' }).experience).toMatchObject([
       { company: 'Tidewater' },

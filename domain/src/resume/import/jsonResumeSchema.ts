@@ -8,6 +8,9 @@ const textSchema = z
   .transform((value) => String(value).replace(/\r\n/g, '\n').trim())
   .catch('');
 
+// An empty end date means "ongoing", so an object is kept as text for validation to refuse.
+const endDateSchema = z.union([z.looseObject({}).transform((value) => JSON.stringify(value)), textSchema]).default('');
+
 /** Also accepts a single item or no value. */
 function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
   return z.preprocess((value) => [value ?? []].flat(), z.array(itemSchema)).default([]);
@@ -25,7 +28,7 @@ const workSchema = createObjectSchema({
   company: textSchema,
   position: textSchema,
   startDate: textSchema,
-  endDate: textSchema,
+  endDate: endDateSchema,
   summary: textSchema,
   highlights: createListSchema(textSchema),
 });
@@ -35,7 +38,7 @@ const educationSchema = createObjectSchema({
   studyType: textSchema,
   area: textSchema,
   startDate: textSchema,
-  endDate: textSchema,
+  endDate: endDateSchema,
 });
 
 const skillGroupSchema = z.preprocess(
