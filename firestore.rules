@@ -117,6 +117,13 @@ service cloud.firestore {
           || (data.introVideoId is string && isOwnReadyVideo(data.introVideoId));
       }
 
+      // A step that another device queued offline must not reopen a finished wizard.
+      function hasValidSetupStep(data) {
+        let isUnfinished = resource == null || resource.data.setupStep != null;
+        return data.setupStep == null
+          || (isUnfinished && data.setupStep in ['basics', 'skills', 'experience', 'education', 'preferences', 'introVideo']);
+      }
+
       function isValidProfile(data) {
         return hasExactKeys(data, [
             'userId', 'fullName', 'headline', 'phone', 'email', 'city', 'skills', 'experience', 'education',
@@ -129,7 +136,7 @@ service cloud.firestore {
           && hasValidPreferences(data)
           && hasValidIntroVideoId(data)
           && isInteger(data.completeness, 0, 100)
-          && data.setupStep in [null, 'basics', 'skills', 'experience', 'education', 'preferences', 'introVideo']
+          && hasValidSetupStep(data)
           && hasValidCreatedAt(data)
           && data.updatedAt == request.time;
       }

@@ -15,10 +15,13 @@ function createProfile(uid, callerUid = uid) {
   return getDecision(setDoc(doc(connectAs(callerUid), 'profiles', uid), buildProfileDocument(uid)));
 }
 
-async function editFinishedProfile(fields) {
-  const { uid } = await createCandidate();
+function editProfile({ uid }, fields) {
   const reference = doc(connectAs(uid), 'profiles', uid);
   return getDecision(setDoc(reference, { updatedAt: serverTimestamp(), ...fields }, { merge: true }));
+}
+
+async function editFinishedProfile(fields) {
+  return editProfile(await createCandidate(), fields);
 }
 
 describe('creating a profile', () => {
@@ -72,7 +75,6 @@ describe('editing a profile', () => {
     { headline: '' },
     { preferredWorkModes: ['onsite', 'remote', 'hybrid'] },
     { skills: { entry: deleteField() } },
-    ...SETUP_STEPS.map((setupStep) => ({ setupStep, fullName: '' })),
   ])('allows %j', async (fields) => {
     expect(await editFinishedProfile(fields)).toBe('allowed');
   });
@@ -97,9 +99,29 @@ describe('editing a profile', () => {
     { introVideoId: 1 },
     { introVideoId: 'missing' },
     { preferredWorkModes: ['office'] },
-    { setupStep: 'payment' },
+
     { updatedAt: Timestamp.fromMillis(0) },
   ])('denies %j', async (fields) => {
     expect(await editFinishedProfile(fields)).toBe('denied');
+  });
+});
+
+describe('the wizard step', () => {
+  async function editBlankProfile(fields) {
+    const uid = randomUUID();
+    await createProfile(uid);
+    return editProfile({ uid }, fields);
+  }
+
+  it.each(SETUP_STEPS)('allows %s while the basics are empty', async (setupStep) => {
+    expect(await editBlankProfile({ setupStep })).toBe('allowed');
+  });
+
+  it.each([null, 'payment'])('denies %s while the basics are empty', async (setupStep) => {
+    expect(await editBlankProfile({ setupStep })).toBe('denied');
+  });
+
+  it('denies a step from a stale device once the wizard is finished', async () => {
+    expect(await editFinishedProfile({ setupStep: 'experience' })).toBe('denied');
   });
 });
