@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@rolelight/domain';
 import { QueryClient } from '@tanstack/react-query';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import type { Edit } from '../queue/edit';
@@ -7,6 +8,8 @@ import type { Connection } from './connection';
 import type { DataContext } from './listeners';
 import { applyEdit } from './resource';
 import type { Resource } from './resource';
+
+const LISTENER_RESTART_DELAY_MS = 30 * SECOND_MS;
 
 /** Connects Firestore listeners, TanStack Query and the stored copy of each resource. */
 export interface ResourceCache {
@@ -51,6 +54,8 @@ export function createResourceCache(
   /** Resolves with the first value, or rejects when offline. The listener continues in both cases. */
   function startSubscription<Value>(resource: Resource<Value>): Promise<Value> {
     return new Promise((resolve, reject) => {
+      let restartTimer: ReturnType<typeof setTimeout> | undefined;
+      const restartListener = (): Promise<void> => queryClient.refetchQueries({ queryKey: [resource.key] });
       function rejectIfOffline(): void {
         if (connection.store.getState().isOffline) reject(new OfflineError(`loading ${resource.key}`));
       }
@@ -62,7 +67,8 @@ export function createResourceCache(
           resolve(value);
         },
         (error) => {
-          stopSubscription(resource.key);
+          // Firestore resumes a listener after a network failure, but not after an error from the server.
+          restartTimer ??= setTimeout(restartListener, LISTENER_RESTART_DELAY_MS);
           context.crashReporter.reportError(error);
           reject(error);
         },
@@ -72,6 +78,7 @@ export function createResourceCache(
       subscriptions.set(resource.key, {
         resource,
         unsubscribe() {
+          clearTimeout(restartTimer);
           unsubscribeFromConnection();
           unsubscribeFromServer();
         },
