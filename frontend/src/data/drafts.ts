@@ -3,11 +3,11 @@ import type { Draft } from '@rolelight/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
-import type { z } from 'zod';
 import { useAccount } from '../contexts/AccountContext';
 import { defineCollectionResource } from './core/resource';
 import { useResource } from './core/useResource';
-import type { DocumentWrite, FormDraft, NewEdit } from './queue/edit';
+import { draftFieldsSchema } from './queue/edit';
+import type { DocumentWrite, DraftFields, FormDraft, NewEdit } from './queue/edit';
 import { useEditQueueState } from './queue/useEditQueue';
 import type { Account } from './session/account';
 
@@ -44,20 +44,18 @@ export function useDraftKeys(): string[] {
   return [...refusedEdits.flatMap((edit) => edit.draft?.key ?? []), ...savedDrafts.map(({ id }) => id)];
 }
 
-export interface DraftWriter<Values> {
+interface DraftWriter {
   /** Call on every change. The draft is saved after a pause, on unmount and when the app leaves the foreground. */
-  saveDraft(values: Values): void;
+  saveDraft(fields: DraftFields): void;
   /** Cancels the autosave and returns the draft to pass along with the submitted edit. */
-  submitDraft(values: Values): FormDraft;
+  submitDraft(fields: DraftFields): FormDraft;
   discardDraft(): void;
 }
 
-function createDraftWriter<Values>(account: Account, key: string): DraftWriter<Values> & { flush(): void } {
+function createDraftWriter(account: Account, key: string): DraftWriter & { flush(): void } {
   const { uid, queue } = account;
   let unsavedDraft: FormDraft | undefined;
   let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
-
-  const buildDraft = (values: Values): FormDraft => ({ key, valuesJson: JSON.stringify(values) });
 
   function cancelAutosave(): void {
     clearTimeout(autosaveTimer);
@@ -66,7 +64,7 @@ function createDraftWriter<Values>(account: Account, key: string): DraftWriter<V
 
   function flush(): void {
     if (!unsavedDraft) return;
-    const fields = { valuesJson: unsavedDraft.valuesJson };
+    const fields = { valuesJson: JSON.stringify(unsavedDraft.fields) };
     const write: DocumentWrite = { type: 'merge', path: `${getDraftsPath(uid)}/${key}`, fields };
     void queue.enqueue({ writes: [write], refusalNotice: null, draft: unsavedDraft });
     cancelAutosave();
@@ -74,14 +72,14 @@ function createDraftWriter<Values>(account: Account, key: string): DraftWriter<V
 
   return {
     flush,
-    saveDraft(values) {
+    saveDraft(fields) {
       cancelAutosave();
-      unsavedDraft = buildDraft(values);
+      unsavedDraft = { key, fields };
       autosaveTimer = setTimeout(flush, AUTOSAVE_DELAY_MS);
     },
-    submitDraft(values) {
+    submitDraft(fields) {
       cancelAutosave();
-      return buildDraft(values);
+      return { key, fields };
     },
     discardDraft() {
       cancelAutosave();
@@ -90,24 +88,18 @@ function createDraftWriter<Values>(account: Account, key: string): DraftWriter<V
   };
 }
 
-function parseDraftValues<Values>(valuesJson: string, schema: z.ZodType<Values>): Values | undefined {
+function parseDraftFields(draft: Draft | undefined): DraftFields {
   try {
-    return schema.parse(JSON.parse(valuesJson));
+    return draft ? draftFieldsSchema.parse(JSON.parse(draft.valuesJson)) : {};
   } catch {
-    return undefined;
+    return {};
   }
 }
 
-/**
- * Keeps a form's typed values across restarts, devices and refused writes.
- * `key` is a document id, and `schema` describes the unvalidated field values.
- */
-export function useFormDraft<Values>(
-  key: string,
-  schema: z.ZodType<Values>,
-): DraftWriter<Values> & { draftValues: Values | undefined } {
+/** Keeps a form's typed values across restarts, devices and refused writes. `key` is a document id. */
+export function useFormDraft(key: string): DraftWriter & { fields: DraftFields } {
   const account = useAccount();
-  const writer = useMemo(() => createDraftWriter<Values>(account, key), [account, key]);
+  const writer = useMemo(() => createDraftWriter(account, key), [account, key]);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', writer.flush);
     return () => {
@@ -118,12 +110,7 @@ export function useFormDraft<Values>(
 
   const savedDraft = useDrafts().data?.find(({ id }) => id === key);
   const refusedDraft = useEditQueueState(
-    ({ refusedEdits }) => refusedEdits.filter((edit) => edit.draft?.key === key).at(-1)?.draft,
+    ({ refusedEdits }) => refusedEdits.find((edit) => edit.draft?.key === key)?.draft,
   );
-  const valuesJson = (refusedDraft ?? savedDraft)?.valuesJson;
-  const draftValues = useMemo(
-    () => (valuesJson === undefined ? undefined : parseDraftValues(valuesJson, schema)),
-    [schema, valuesJson],
-  );
-  return { ...writer, draftValues };
+  return { ...writer, fields: refusedDraft?.fields ?? parseDraftFields(savedDraft) };
 }

@@ -10,9 +10,6 @@ import type { FormDraft } from '../../data/queue/edit';
 import { playErrorHaptic } from '../ui/haptics';
 import { pickChangedFields } from './pickChangedFields';
 
-// A draft holds only the changed fields, so that restoring it cannot undo a change made elsewhere.
-const changedFieldsSchema = z.record(z.string(), z.unknown());
-
 export interface FormHandle {
   submit(): Promise<void>;
 }
@@ -56,9 +53,9 @@ export function useDraftForm<Values extends FieldValues, Output>({
   schema,
   save,
 }: DraftFormOptions<Values, Output>): DraftForm<Values, Output> {
-  const draft = useFormDraft(draftKey, changedFieldsSchema);
+  const draft = useFormDraft(draftKey);
   const isSaved = useRef(false);
-  const [restoredFields, setRestoredFields] = useState(draft.draftValues ?? {});
+  const [restoredFields, setRestoredFields] = useState(() => pickChangedFields(draft.fields, savedValues));
   const { control, setFocus, setValue, handleSubmit, getValues, reset, subscribe, trigger } = useForm<
     Values,
     unknown,

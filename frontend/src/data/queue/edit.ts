@@ -15,7 +15,11 @@ const documentWriteSchema = z.discriminatedUnion('type', [
 ]);
 export type DocumentWrite = z.infer<typeof documentWriteSchema>;
 
-const formDraftSchema = z.object({ key: z.string(), valuesJson: z.string() });
+/** Only the fields that the candidate changed, so that restoring a draft cannot undo a change made elsewhere. */
+export const draftFieldsSchema = z.record(z.string(), z.unknown());
+export type DraftFields = z.infer<typeof draftFieldsSchema>;
+
+const formDraftSchema = z.object({ key: z.string(), fields: draftFieldsSchema });
 export type FormDraft = z.infer<typeof formDraftSchema>;
 
 export const editSchema = z.object({

@@ -8,8 +8,8 @@ function createServer(outcome = 'accepted') {
   return { commitWrites: jest.fn(async () => outcome), readDocument: async () => null };
 }
 
-function buildAutosaveEdit(valuesJson) {
-  return { ...cityEdit, refusalNotice: null, draft: { key: 'basics', valuesJson } };
+function buildAutosaveEdit(fields) {
+  return { ...cityEdit, refusalNotice: null, draft: { key: 'basics', fields } };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -43,20 +43,38 @@ it('doubles the retry delay after each transient error', async () => {
 it('keeps only the latest autosave of a form', async () => {
   const queue = await openTestQueue(createMemoryStorage(), createServer(), true);
 
-  await queue.enqueue(buildAutosaveEdit('"Os"'));
-  await queue.enqueue(buildAutosaveEdit('"Oslo"'));
+  await queue.enqueue(buildAutosaveEdit({ city: 'Os' }));
+  await queue.enqueue(buildAutosaveEdit({ city: 'Oslo' }));
 
-  expect(queue.store.getState().pendingEdits).toMatchObject([{ draft: { valuesJson: '"Oslo"' } }]);
+  expect(queue.store.getState().pendingEdits).toMatchObject([{ draft: { fields: { city: 'Oslo' } } }]);
 });
 
 it('keeps the draft of a refused edit after its notice is dismissed', async () => {
   const queue = await openTestQueue(createMemoryStorage(), createServer('refused'));
-  await queue.enqueue({ ...cityEdit, draft: { key: 'basics', valuesJson: '"Oslo"' } });
+  await queue.enqueue({ ...cityEdit, draft: { key: 'basics', fields: { city: 'Oslo' } } });
   await jest.advanceTimersByTimeAsync(0);
 
   await queue.dismissRefusal(queue.store.getState().refusedEdits[0].id);
 
-  expect(queue.store.getState().refusedEdits).toMatchObject([{ refusalNotice: null, draft: { valuesJson: '"Oslo"' } }]);
+  expect(queue.store.getState().refusedEdits).toMatchObject([
+    { refusalNotice: null, draft: { fields: { city: 'Oslo' } } },
+  ]);
+});
+
+it.each([
+  ['refused edit', refusalNotice],
+  ['autosave', null],
+])('keeps the text of a refused edit together with that of a later %s', async (_description, laterNotice) => {
+  const storage = createMemoryStorage();
+  const offlineQueue = await openTestQueue(storage, createServer(), true);
+  await offlineQueue.enqueue({ ...cityEdit, draft: { key: 'basics', fields: { city: 'Os', headline: 'Engineer' } } });
+  await offlineQueue.enqueue({ ...buildAutosaveEdit({ city: 'Oslo' }), refusalNotice: laterNotice });
+
+  const queue = await openTestQueue(storage, createServer('refused'));
+  await queue.flush();
+
+  const drafts = queue.store.getState().refusedEdits.flatMap((edit) => edit.draft ?? []);
+  expect(drafts).toEqual([{ key: 'basics', fields: { city: 'Oslo', headline: 'Engineer' } }]);
 });
 
 it('sends an edit that a full device could not store', async () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { editSchema } from './edit';
-import type { Edit } from './edit';
+import type { Edit, FormDraft } from './edit';
 import type { EditOutcome } from './sendEdit';
 
 export const queueStateSchema = z.object({
@@ -32,14 +32,20 @@ export function appendEdit(state: QueueState, edit: Edit): QueueState {
   return { pendingEdits: [...pendingEdits, edit], refusedEdits };
 }
 
+/** Each draft of a form holds what changed since the one before it, so the typed text is their union. */
+function mergeDrafts({ refusedEdits, pendingEdits }: QueueState, key: string): FormDraft {
+  const drafts = [...refusedEdits, ...pendingEdits].flatMap(({ draft }) => (draft?.key === key ? draft : []));
+  return { key, fields: Object.fromEntries(drafts.flatMap(({ fields }) => Object.entries(fields))) };
+}
+
 export function settleEdit(state: QueueState, editId: string, outcome: EditOutcome): QueueState {
   const edit = state.pendingEdits.find(({ id }) => id === editId);
-  if (!edit) return state;
-  const isKept = outcome === 'refused' && hasNoticeOrDraft(edit);
-  return {
-    pendingEdits: state.pendingEdits.filter((other) => other !== edit),
-    refusedEdits: isKept ? [...state.refusedEdits, edit] : state.refusedEdits,
-  };
+  const pendingEdits = state.pendingEdits.filter((other) => other !== edit);
+  if (!edit || outcome === 'accepted' || !hasNoticeOrDraft(edit)) return { ...state, pendingEdits };
+
+  const draft = edit.draft && mergeDrafts(state, edit.draft.key);
+  const { refusedEdits } = draft ? removeDraft(state, draft.key) : state;
+  return { pendingEdits, refusedEdits: [...refusedEdits, { ...edit, draft }] };
 }
 
 export function removeRefusalNotice(state: QueueState, editId: string): QueueState {
