@@ -61,6 +61,11 @@ export class TestApp {
     await act(async () => this.network.setConnected(false));
   }
 
+  /** The device still reports a connection, but no traffic passes until `goOnline`. */
+  stallNetwork() {
+    this.network.stall();
+  }
+
   async goOnline() {
     await act(async () => this.network.setConnected(true));
     await restartFirestoreNetwork(this.services.firebase.firestore);

@@ -24,6 +24,7 @@ export async function startTestNetwork() {
       proxy.setState(isConnected ? 'online' : 'offline');
       listeners.forEach((listener) => listener(isConnected));
     },
+    stall: () => proxy.setState('stalled'),
     close: proxy.close,
   };
 }
