@@ -15,7 +15,7 @@ import {
 import { createIntroVideo } from '../dev/src/fixtures/introVideos';
 import { copyBlob, createBlobFiles, readBlob } from '../dev/src/services/introVideo/blobFiles';
 import { createFakeMediaStore, createMediaFaults } from '../dev/src/services/introVideo/fakeMediaStore';
-import { buildMediaPublicId, deleteAccountContract, signMediaUrlContract } from '../domain/src';
+import { buildMediaPublicId, deleteAccountContract, signMediaUrlContract } from '@rolelight/domain';
 import { callFunction } from '../frontend/src/services/core/callFunction';
 import type { MediaStore } from '../frontend/src/services/introVideo/mediaStore';
 import { createS3MediaStore, type FileTransport } from '../frontend/src/services/introVideo/s3MediaStore';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { writeFileSync } from 'node:fs';
 import { createCandidate, queryRecords } from '../dev/src/fixtures';
-import { introVideoSchema } from '../domain/src';
+import { introVideoSchema } from '@rolelight/domain';
 import { chooseClip, createClip, getStatusTag, startUpload } from './support/introVideo';
 import type { PreviewApp } from './support/PreviewApp';
 import { setUpStorageServer } from './support/storageServer';

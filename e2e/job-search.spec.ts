@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buildCompany, buildJob, closeJob, createCandidate, createJob, publishCatalogue } from '../dev/src/fixtures';
-import { DAY_MS, type Job } from '../domain/src';
+import { DAY_MS, type Job } from '@rolelight/domain';
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/test';
 
 // No other job in the shared database has these skills or accepts this experience, so only these jobs match.
@@ -23,10 +24,6 @@ const JOBS = [
   }),
   buildHaldenJob('Simulation Engineer', { primarySkills: ['ROS 2'], maxExpMonths: 36 }),
 ];
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getJobCards(page: Page) {
   return page.getByRole('button', { name: /, match score \d+/ });
@@ -56,8 +53,8 @@ test('explains a score and adds a missing skill from the job', async ({ page }) 
   await expect(page.getByText('30 / 60')).toBeVisible();
   await expect(page.getByText('With Simulink this would be 100')).toBeVisible();
 
-  await getButton(page, 'Add missing skill Simulink').click();
-  await getButton(page, 'Save skill').click();
+  await pressButton(page, 'Add missing skill Simulink');
+  await pressButton(page, 'Save skill');
 
   await expect(page.getByText('60 / 60')).toBeVisible();
 });
@@ -66,7 +63,7 @@ test('says what Interested shares, then shows the status', async ({ page }) => {
   await getJobCard(page, 'Firmware').click();
   await expect(page.getByText('Interested shares your profile, contact details, salary and video')).toBeVisible();
 
-  await getButton(page, 'Interested').click();
+  await pressButton(page, 'Interested');
 
   await expect(getButton(page, 'View application')).toBeVisible();
   await expect(getButton(page, 'Interested')).toBeHidden();
@@ -84,7 +81,7 @@ test('continues a search without matches in all jobs', async ({ page }) => {
   await page.getByLabel('Search jobs').fill('halden simulation');
   await expect(page.getByText('No jobs found')).toBeVisible();
 
-  await getButton(page, 'Search all jobs').click();
+  await pressButton(page, 'Search all jobs');
 
   await expect(getJobCards(page)).toHaveAccessibleName(/^Simulation Engineer, Halden Robotics, match score 25/);
 });
@@ -95,27 +92,27 @@ test('keeps a filter across a restart until it is cleared', async ({ app, page }
 
   await app.open();
   await expect(getButton(page, 'Filters, 1 active')).toBeVisible();
-  await getButton(page, 'Clear filters').click();
+  await pressButton(page, 'Clear filters');
 
   await expect(getJobCards(page)).toHaveCount(3);
 });
 
 test('compares salaries only in the same currency', async ({ page }) => {
-  await getButton(page, 'Filters').click();
+  await pressButton(page, 'Filters');
   await page.getByRole('switch', { name: 'Meets my salary' }).click();
-  await getButton(page, 'Show 1 job').click();
+  await pressButton(page, 'Show 1 job');
 
   await expectJobs(page, ['Firmware']);
 });
 
 test('previews the result count while filters are combined', async ({ page }) => {
-  await getButton(page, 'Filters').click();
+  await pressButton(page, 'Filters');
   await page.getByRole('textbox', { name: 'City' }).fill('amsterdam');
   await expect(getButton(page, 'Show 2 jobs')).toBeVisible();
   await page.getByRole('radio', { name: '7 days' }).click();
   await expect(getButton(page, 'Show 1 job')).toBeVisible();
   await page.getByRole('radio', { name: '85+' }).click();
-  await getButton(page, 'Show 0 jobs').click();
+  await pressButton(page, 'Show 0 jobs');
 
   await expect(getButton(page, 'Filters, 3 active')).toBeVisible();
 });
@@ -137,41 +134,41 @@ test('marks a job as new for one visit', async ({ app, page }) => {
 test('lists a saved job', async ({ page }) => {
   await getButton(page, 'Save this job').first().click();
 
-  await getButton(page, 'Saved and hidden jobs').click();
+  await pressButton(page, 'Saved and hidden jobs');
 
   await expectJobs(page, ['Firmware']);
 });
 
 test('restores a hidden job with Undo', async ({ page }) => {
   await getJobCard(page, 'Controls').click();
-  await getButton(page, 'Hide job').click();
+  await pressButton(page, 'Hide job');
   await expect(getJobCards(page)).toHaveCount(2);
 
-  await getButton(page, 'Undo').click();
+  await pressButton(page, 'Undo');
 
   await expect(getJobCard(page, 'Controls')).toBeVisible();
 });
 
 test('restores a hidden job from the Hidden list', async ({ page }) => {
   await getJobCard(page, 'Controls').click();
-  await getButton(page, 'Hide job').click();
+  await pressButton(page, 'Hide job');
 
-  await getButton(page, 'Saved and hidden jobs').click();
+  await pressButton(page, 'Saved and hidden jobs');
   await page.getByRole('tab', { name: 'Hidden' }).click();
-  await getButton(page, 'Unhide Controls Engineer').click();
-  await getButton(page, 'Go back').click();
+  await pressButton(page, 'Unhide Controls Engineer');
+  await pressButton(page, 'Go back');
 
   await expect(getJobCard(page, 'Controls')).toBeVisible();
 });
 
 test('lifts the jobs that a skill to learn names', async ({ page }) => {
-  await getButton(page, 'Skills to learn').click();
-  await getButton(page, 'ROS 2 lifts 2 jobs to 70 or more').click();
+  await pressButton(page, 'Skills to learn');
+  await pressButton(page, 'ROS 2 lifts 2 jobs to 70 or more');
   await expect(getJobCard(page, 'Simulation')).toContainText('With ROS 2 this would be 85');
 
-  await getButton(page, 'I have this skill').click();
-  await getButton(page, 'Save skill').click();
-  await getButton(page, 'See matched jobs').click();
+  await pressButton(page, 'I have this skill');
+  await pressButton(page, 'Save skill');
+  await pressButton(page, 'See matched jobs');
 
   await expect(getJobCard(page, 'Simulation')).toHaveAccessibleName(/match score 85/);
 });
@@ -181,8 +178,8 @@ test("completes a skill in the jobs' spelling and counts the matches", async ({ 
   await expect(page.getByText(/^3 open jobs/)).toBeVisible();
 
   await page.getByLabel('Add a skill').fill('ros2');
-  await getButton(page, 'Add ROS 2').click();
-  await getButton(page, 'Save skill').click();
+  await pressButton(page, 'Add ROS 2');
+  await pressButton(page, 'Save skill');
 
   await expect(page.getByText(/^4 open jobs/)).toBeVisible();
 });

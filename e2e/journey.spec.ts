@@ -2,40 +2,27 @@ import type { Page } from '@playwright/test';
 import { generateEmail } from '../dev/src/fixtures';
 import { publishSeedCatalogue } from '../dev/src/seed';
 import { TEST_PASSWORD } from '../dev/src/testLogins';
+import { fillFields, getButton, getVisibleText, openTab, pressButton } from './support/controls';
 import { runEmployerServer } from './support/employerServer';
 import { expect, test } from './support/test';
 
 runEmployerServer();
 
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
-
 function expectText(page: Page, text: string | RegExp) {
-  return expect(page.getByText(text, { exact: true }).filter({ visible: true }).first()).toBeVisible();
-}
-
-async function fillFields(page: Page, valuesByLabel: Record<string, string>) {
-  for (const [name, value] of Object.entries(valuesByLabel)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(value);
-  }
+  return expect(getVisibleText(page, text, { exact: true })).toBeVisible();
 }
 
 async function runPanelActions(page: Page, ...labels: string[]) {
-  await clickButton(page, 'Open dev panel');
+  await pressButton(page, 'Open dev panel');
   for (const label of labels) {
-    await clickButton(page, label);
+    await pressButton(page, label);
     await expectText(page, `Done: ${label}`);
   }
-  await clickButton(page, 'Close');
+  await pressButton(page, 'Close');
 }
 
 async function goToStep(page: Page, stepNumber: number) {
-  await clickButton(page, 'Next');
+  await pressButton(page, 'Next');
   await expectText(page, new RegExp(`^Step ${stepNumber} of 6`));
 }
 
@@ -43,86 +30,86 @@ async function createAccount(page: Page) {
   await page.getByText('Create account').click();
   await expectText(page, 'Create your account');
   await fillFields(page, { 'E-mail': generateEmail(), Password: TEST_PASSWORD });
-  await clickButton(page, 'Create account');
+  await pressButton(page, 'Create account');
   await expectText(page, /\b0% complete/);
 }
 
 async function enterBasicsAndSkills(page: Page) {
   await fillFields(page, { 'Full name': 'José Muñoz', Phone: '020 7946 0958', City: 'Manchester' });
-  await clickButton(page, 'Use my sign-in address');
+  await pressButton(page, 'Use my sign-in address');
   await goToStep(page, 2);
   for (const skillName of ['Physiotherapy', 'Rehabilitation']) {
     await page.getByLabel('Add a skill').fill(skillName);
-    await clickButton(page, `Add ${skillName}`);
+    await pressButton(page, `Add ${skillName}`);
     await fillFields(page, { 'Years of experience': '4' });
-    await clickButton(page, 'Save skill');
+    await pressButton(page, 'Save skill');
     await expect(page.getByRole('dialog')).toBeHidden();
   }
 }
 
 async function enterCareerAndFinish(page: Page) {
   await goToStep(page, 3);
-  await clickButton(page, 'Add a role');
+  await pressButton(page, 'Add a role');
   const startYear = String(new Date().getFullYear() - 4);
   await fillFields(page, { 'Job title': 'Physiotherapist', Company: 'Irwell Clinic', 'Start year': startYear });
-  await clickButton(page, /^Start month/);
+  await pressButton(page, /^Start month/);
   await page.getByRole('radio', { name: 'Mar' }).click();
   await page.getByRole('switch', { name: 'I work here now' }).click();
-  await clickButton(page, 'Save role');
+  await pressButton(page, 'Save role');
 
   await goToStep(page, 4);
-  await clickButton(page, 'Add education');
+  await pressButton(page, 'Add education');
   await fillFields(page, {
     'School or university': 'University of Salford',
     Qualification: 'BSc Physiotherapy',
     'Start year': '2015',
     'End year': '2018',
   });
-  await clickButton(page, 'Save education');
+  await pressButton(page, 'Save education');
 
   await goToStep(page, 5);
   await fillFields(page, { 'Expected salary': '40k' });
   await goToStep(page, 6);
   await expectText(page, /80% complete/);
-  await clickButton(page, 'Skip and finish');
+  await pressButton(page, 'Skip and finish');
 }
 
 async function applyToJob(page: Page) {
-  await clickButton(page, /^Physiotherapist.*Brightwell/);
+  await pressButton(page, /^Physiotherapist.*Brightwell/);
   // Two of three primary skills (40), no secondary skill (0), experience in range (15).
   await expect(page.getByLabel('Match score 55 out of 100', { exact: true }).filter({ visible: true })).toBeVisible();
-  await clickButton(page, 'Interested');
-  await expect(page.getByRole('button', { name: 'View application' })).toBeVisible();
+  await pressButton(page, 'Interested');
+  await expect(getButton(page, 'View application')).toBeVisible();
   await expect(page.getByText('Waiting to send')).toBeHidden();
-  await clickButton(page, 'Go back');
+  await pressButton(page, 'Go back');
 }
 
 async function acceptSlot(page: Page) {
   await runPanelActions(page, 'Shortlist', 'Propose times');
   await openTab(page, 'Interviews');
-  await clickButton(page, /^Accept/);
+  await pressButton(page, /^Accept/);
   await expectText(page, 'Add to calendar');
-  await clickButton(page, 'Not now');
+  await pressButton(page, 'Not now');
 }
 
 async function attendInterview(page: Page) {
-  await clickButton(page, /^Join interview/);
-  await clickButton(page, 'Join now');
+  await pressButton(page, /^Join interview/);
+  await pressButton(page, 'Join now');
   await expectText(page, 'Waiting for the interviewer');
   await runPanelActions(page, 'Interviewer joins');
   await expectText(page, /Priya Raman/);
-  await clickButton(page, 'Leave');
-  await clickButton(page, 'Finish interview');
+  await pressButton(page, 'Leave');
+  await pressButton(page, 'Finish interview');
   await expectText(page, 'Interview finished');
-  await clickButton(page, 'Done');
+  await pressButton(page, 'Done');
 }
 
 async function readFeedback(page: Page) {
   await runPanelActions(page, 'Publish feedback');
   await openTab(page, 'Past');
-  await clickButton(page, /Read feedback/);
+  await pressButton(page, /Read feedback/);
   await expectText(page, /You explained your decisions clearly/);
-  await clickButton(page, 'See all feedback');
+  await pressButton(page, 'See all feedback');
   await expectText(page, 'Across 1 interview');
 }
 

@@ -10,12 +10,10 @@ import {
 } from '../dev/src/fixtures';
 import { buildProfile } from '../dev/src/fixtures/builders';
 import { createDemoCandidate } from '../dev/src/seed';
+import { getVisibleText, openTab, pressButton } from './support/controls';
 import { expect, test } from './support/test';
 
 const readProfile = ({ uid }) => readRecord('profiles', uid, profileSchema);
-const findText = (page, text) => page.getByText(text).filter({ visible: true }).first();
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 async function saveBasicsField(page, label, text) {
   await page.getByRole('textbox', { name: label }).fill(text);
@@ -34,34 +32,34 @@ for (const [networkDescription, disconnectApp] of [
   test(`a cold start with ${networkDescription} opens every tab from the stored copy`, async ({ app, page }) => {
     const candidate = await createDemoCandidate();
     await app.signIn(candidate);
-    await expect(findText(page, /\d+ matches/)).toBeVisible();
+    await expect(getVisibleText(page, /\d+ matches/)).toBeVisible();
     await waitForStoredCopy(page, candidate);
     await disconnectApp(app);
 
     await app.open();
 
-    await expect(findText(page, /\d+ matches/)).toBeVisible();
-    await expect(findText(page, /^Offline · Updated \d\d:\d\d$/)).toBeVisible();
+    await expect(getVisibleText(page, /\d+ matches/)).toBeVisible();
+    await expect(getVisibleText(page, /^Offline · Updated \d\d:\d\d$/)).toBeVisible();
     await openTab(page, 'Applications');
-    await expect(findText(page, 'Shortlisted')).toBeVisible();
+    await expect(getVisibleText(page, 'Shortlisted')).toBeVisible();
     await openTab(page, 'Interviews');
-    await expect(findText(page, 'Next up')).toBeVisible();
+    await expect(getVisibleText(page, 'Next up')).toBeVisible();
     await openTab(page, 'Feedback');
-    await expect(findText(page, 'Across 4 interviews')).toBeVisible();
+    await expect(getVisibleText(page, 'Across 4 interviews')).toBeVisible();
     await openTab(page, 'Profile');
-    await expect(findText(page, (await readProfile(candidate)).fullName)).toBeVisible();
+    await expect(getVisibleText(page, (await readProfile(candidate)).fullName)).toBeVisible();
   });
 }
 
 test('an opened job keeps its description offline', async ({ app, page }) => {
   const job = await createJob({ description: 'Own the night train timetable.' });
   await app.signIn(await createCandidate(), `/jobs/${job.id}`);
-  await expect(findText(page, 'Own the night train timetable.')).toBeVisible();
+  await expect(getVisibleText(page, 'Own the night train timetable.')).toBeVisible();
   await app.goOffline();
 
   await app.open(`/jobs/${job.id}`);
 
-  await expect(findText(page, 'Own the night train timetable.')).toBeVisible();
+  await expect(getVisibleText(page, 'Own the night train timetable.')).toBeVisible();
 });
 
 test('an offline edit survives a restart and is sent on reconnection', async ({ app, page }) => {
@@ -70,10 +68,10 @@ test('an offline edit survives a restart and is sent on reconnection', async ({ 
   await waitForStoredCopy(page, candidate);
   await app.goOffline();
   await saveBasicsField(page, 'City', 'Oslo');
-  await expect(findText(page, /1 change waiting/)).toBeVisible();
+  await expect(getVisibleText(page, /1 change waiting/)).toBeVisible();
 
   await app.open('/profile');
-  await expect(findText(page, /Oslo/)).toBeVisible();
+  await expect(getVisibleText(page, /Oslo/)).toBeVisible();
   await app.goOnline();
 
   await expect.poll(async () => (await readProfile(candidate)).city).toBe('Oslo');
@@ -83,15 +81,15 @@ test('Interested and Withdraw made offline are replayed in order', async ({ app,
   const candidate = await createCandidate({ profile: { skills: ['TypeScript'] } });
   const job = await createJob();
   await app.signIn(candidate, `/jobs/${job.id}`);
-  await expect(findText(page, job.description)).toBeVisible();
+  await expect(getVisibleText(page, job.description)).toBeVisible();
   await waitForStoredCopy(page, candidate);
   await app.goOffline();
   await pressButton(page, 'Interested');
-  await expect(findText(page, 'Waiting to send')).toBeVisible();
+  await expect(getVisibleText(page, 'Waiting to send')).toBeVisible();
   await app.open(`/applications/${buildApplicationId(candidate.uid, job.id)}`);
   await pressButton(page, 'Withdraw application');
   await pressButton(page, 'Withdraw');
-  await expect(findText(page, /2 changes waiting/)).toBeVisible();
+  await expect(getVisibleText(page, /2 changes waiting/)).toBeVisible();
 
   await app.goOnline();
 
@@ -104,7 +102,7 @@ test('a refused Interested shows its reason and does not block the next edit', a
   const candidate = await createCandidate({ profile: { skills: ['TypeScript'] } });
   const job = await createJob();
   await app.signIn(candidate, `/jobs/${job.id}`);
-  await expect(findText(page, job.description)).toBeVisible();
+  await expect(getVisibleText(page, job.description)).toBeVisible();
   await waitForStoredCopy(page, candidate);
   await app.goOffline();
   await pressButton(page, 'Interested');
@@ -114,7 +112,7 @@ test('a refused Interested shows its reason and does not block the next edit', a
 
   await app.goOnline();
 
-  await expect(findText(page, 'The job is no longer open.')).toBeVisible();
+  await expect(getVisibleText(page, 'The job is no longer open.')).toBeVisible();
   await expect.poll(async () => (await readProfile(candidate)).city).toBe('Oslo');
 });
 
@@ -126,13 +124,13 @@ test('a withdrawal that already reached the server is not reported as refused', 
   await app.goOffline();
   await pressButton(page, 'Withdraw application');
   await pressButton(page, 'Withdraw');
-  await expect(findText(page, 'Waiting to send')).toBeVisible();
+  await expect(getVisibleText(page, 'Waiting to send')).toBeVisible();
   await updateRecord('applications', application.id, { status: 'withdrawn' });
 
   await app.goOnline();
 
-  await expect(findText(page, 'Waiting to send')).toBeHidden();
-  await expect(findText(page, /wasn't withdrawn/)).toBeHidden();
+  await expect(getVisibleText(page, 'Waiting to send')).toBeHidden();
+  await expect(getVisibleText(page, /wasn't withdrawn/)).toBeHidden();
 });
 
 test('the reason and 1,500 typed characters of a refused edit survive a restart', async ({ app, page }) => {
@@ -150,11 +148,11 @@ test('the reason and 1,500 typed characters of a refused edit survive a restart'
     experience: { ...(await readProfile(candidate)).experience, ...experience },
   });
   await app.goOnline();
-  await expect(findText(page, "A change to your experience wasn't saved")).toBeVisible();
+  await expect(getVisibleText(page, "A change to your experience wasn't saved")).toBeVisible();
 
   await app.open('/profile/edit/experience');
 
-  await expect(findText(page, "A change to your experience wasn't saved")).toBeVisible();
+  await expect(getVisibleText(page, "A change to your experience wasn't saved")).toBeVisible();
   await pressButton(page, /Signal Engineer/);
   await expect(page.locator('textarea')).toHaveValue(description);
 });

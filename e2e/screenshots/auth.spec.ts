@@ -1,18 +1,15 @@
 import type { Page } from '@playwright/test';
 import { createCandidate } from '../../dev/src/fixtures';
 import { captureScreen } from '../support/captureScreen';
+import { getButton, pressButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 const LONG_EMAIL = 'maximiliana.featherstonehaugh-cholmondeley@recruitment.example.com';
 
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 async function submitCredentials(page: Page, email: string, buttonName: string) {
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill('typed-password');
-  await getButton(page, buttonName).click();
+  await pressButton(page, buttonName);
 }
 
 test.beforeEach(async ({ app, page }) => {
@@ -23,7 +20,7 @@ test.beforeEach(async ({ app, page }) => {
 test('sign in', async ({ app, page }) => {
   await captureScreen(page, 'sign-in');
 
-  await getButton(page, 'Sign in').click();
+  await pressButton(page, 'Sign in');
   await expect(page.getByText('Enter your password')).toBeVisible();
   await captureScreen(page, 'sign-in-invalid');
 
@@ -41,7 +38,7 @@ test('sign in while the request is pending', async ({ app, page }) => {
 });
 
 test('create account', async ({ page }) => {
-  await getButton(page, 'Create account').click();
+  await pressButton(page, 'Create account');
   await expect(page.getByText('Create your account')).toBeVisible();
   await captureScreen(page, 'create-account');
 
@@ -51,12 +48,12 @@ test('create account', async ({ page }) => {
 });
 
 test('reset password', async ({ page }) => {
-  await getButton(page, 'Forgot password').click();
+  await pressButton(page, 'Forgot password');
   await expect(page.getByText('Reset your password')).toBeVisible();
   await captureScreen(page, 'reset-password');
 
   await page.getByRole('textbox', { name: 'E-mail' }).fill(LONG_EMAIL);
-  await getButton(page, 'Send reset link').click();
+  await pressButton(page, 'Send reset link');
   await expect(page.getByText('Check your inbox')).toBeVisible();
   await captureScreen(page, 'reset-password-sent');
 });

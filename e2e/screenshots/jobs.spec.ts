@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
 import { closeJob, createCandidate, createCompany, createJob } from '../../dev/src/fixtures';
 import { createDemoCandidate, publishSeedCatalogue } from '../../dev/src/seed';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen';
+import { getButton, pressButton } from '../support/controls';
 import { expect, test } from '../support/test';
 
 const FRONTEND_JOB_PATH = '/jobs/kestrel-frontend-engineer';
@@ -11,58 +11,49 @@ function createDeveloper() {
   return createCandidate({ profile: { skills, experienceMonthsOverride: 48 } });
 }
 
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function captureWithText(page: Page, text: string | RegExp, stateName: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, stateName);
-}
-
 test.beforeAll(() => publishSeedCatalogue());
 
 test('home, search and filters', async ({ app, page }) => {
   await app.signIn(await createDemoCandidate());
-  await captureWithText(page, /\d+ matches/, 'home');
+  await captureWhenVisible(page, /\d+ matches/, 'home');
 
   await page.getByRole('checkbox', { name: 'My salary' }).click();
-  await getButton(page, 'Filters, 1 active').click();
-  await captureWithText(page, 'Minimum score', 'filters');
+  await pressButton(page, 'Filters, 1 active');
+  await captureWhenVisible(page, 'Minimum score', 'filters');
 
   await page.getByRole('button', { name: /^Show \d+ job/ }).click();
   await page.getByLabel('Search jobs').fill('astronaut');
-  await captureWithText(page, 'No jobs found', 'home-no-results');
+  await captureWhenVisible(page, 'No jobs found', 'home-no-results');
 
-  await getButton(page, 'Search all jobs').click();
-  await getButton(page, 'Reset search').click();
-  await captureWithText(page, /\d+ open jobs/, 'all-jobs');
+  await pressButton(page, 'Search all jobs');
+  await pressButton(page, 'Reset search');
+  await captureWhenVisible(page, /\d+ open jobs/, 'all-jobs');
 });
 
 test('empty states', async ({ app, page }) => {
   await app.signIn(await createCandidate({ profile: { experienceMonthsOverride: 900 } }));
-  await captureWithText(page, 'Complete your skills to see matches', 'home-empty');
+  await captureWhenVisible(page, 'Complete your skills to see matches', 'home-empty');
 
-  await getButton(page, 'Saved and hidden jobs').click();
-  await captureWithText(page, 'No saved jobs yet', 'saved-empty');
+  await pressButton(page, 'Saved and hidden jobs');
+  await captureWhenVisible(page, 'No saved jobs yet', 'saved-empty');
 
   await app.open('/skills-to-learn/jobs?skillName=Falconry');
-  await captureWithText(page, 'No jobs to lift', 'skill-jobs-empty');
+  await captureWhenVisible(page, 'No jobs to lift', 'skill-jobs-empty');
 
   await app.open('/jobs/absent');
-  await captureWithText(page, 'This job is no longer listed', 'detail-not-found');
+  await captureWhenVisible(page, 'This job is no longer listed', 'detail-not-found');
 });
 
 test('loading, error and offline', async ({ app, page }) => {
   await app.signIn(await createDeveloper());
   await expect(page.getByText(/\d+ matches/)).toBeVisible();
   await app.goOffline();
-  await captureWithText(page, 'Offline', 'home-offline');
+  await captureWhenVisible(page, 'Offline', 'home-offline');
 
   await app.open(FRONTEND_JOB_PATH);
-  await getButton(page, 'Interested').click();
+  await pressButton(page, 'Interested');
   await getButton(page, 'Retry').scrollIntoViewIfNeeded();
-  await captureWithText(page, 'Waiting to send', 'detail-offline');
+  await captureWhenVisible(page, 'Waiting to send', 'detail-offline');
 
   await page.evaluate(() => {
     const shardKeys = Object.keys(localStorage).filter((key) => key.startsWith('jobIndex/'));
@@ -70,40 +61,40 @@ test('loading, error and offline', async ({ app, page }) => {
   });
   await app.stallTraffic();
   await app.open();
-  await captureWithText(page, 'Matched jobs', 'home-loading');
-  await captureWithText(page, 'Retry', 'home-error');
+  await captureWhenVisible(page, 'Matched jobs', 'home-loading');
+  await captureWhenVisible(page, 'Retry', 'home-error');
 });
 
 test('job details, saved and hidden jobs', async ({ app, page }) => {
   const closingJob = await createJob({ title: 'Design Systems Engineer' });
   await app.signIn(await createDeveloper(), `/jobs/${closingJob.id}`);
-  await getButton(page, 'Save job').click();
+  await pressButton(page, 'Save job');
   await closeJob(closingJob.id);
-  await captureWithText(page, 'This job has closed', 'detail-closed');
+  await captureWhenVisible(page, 'This job has closed', 'detail-closed');
 
   await app.open(FRONTEND_JOB_PATH);
-  await captureWithText(page, 'About the job', 'detail');
-  await getButton(page, 'Interested').click();
+  await captureWhenVisible(page, 'About the job', 'detail');
+  await pressButton(page, 'Interested');
   await page.getByText('What you will do').scrollIntoViewIfNeeded();
-  await captureWithText(page, 'Your application', 'detail-applied');
+  await captureWhenVisible(page, 'Your application', 'detail-applied');
 
-  await getButton(page, 'Hide job').click();
+  await pressButton(page, 'Hide job');
   await getButton(page, 'Save this job').first().click();
-  await getButton(page, 'Saved and hidden jobs').click();
-  await captureWithText(page, 'Closed', 'saved');
+  await pressButton(page, 'Saved and hidden jobs');
+  await captureWhenVisible(page, 'Closed', 'saved');
   await page.getByRole('tab', { name: 'Hidden' }).click();
-  await captureWithText(page, 'Unhide', 'hidden');
+  await captureWhenVisible(page, 'Unhide', 'hidden');
 });
 
 test('skills to learn next', async ({ app, page }) => {
   await app.signIn(await createDeveloper(), '/skills-to-learn');
-  await captureWithText(page, /^Lifts \d+ job/, 'skill-insights');
+  await captureWhenVisible(page, /^Lifts \d+ job/, 'skill-insights');
 
   await page
     .getByText(/^Lifts \d+ job/)
     .first()
     .click();
-  await captureWithText(page, 'I have this skill', 'skill-jobs');
+  await captureWhenVisible(page, 'I have this skill', 'skill-jobs');
 });
 
 test('longest content', async ({ app, page }) => {
@@ -127,10 +118,10 @@ test('longest content', async ({ app, page }) => {
   });
   await app.open();
   await page.getByLabel('Search jobs').fill('subcontinental');
-  await captureWithText(page, job.title, 'home-longest');
+  await captureWhenVisible(page, job.title, 'home-longest');
 
   await page.getByText(job.title).first().click();
-  await captureWithText(page, 'About the job', 'detail-longest');
+  await captureWhenVisible(page, 'About the job', 'detail-longest');
   await getButton(page, 'Add missing skill Framework 9').scrollIntoViewIfNeeded();
   await captureScreen(page, 'detail-longest-skills');
   await closeJob(job.id);

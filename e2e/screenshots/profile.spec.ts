@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { createCandidate, createJob } from '../../dev/src/fixtures';
 import type { ProfileOverrides } from '../../dev/src/fixtures';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { chooseImportFiles, readFixture } from '../support/importFiles';
 import { test } from '../support/test';
 
@@ -51,12 +52,7 @@ const LONGEST_PROFILE: ProfileOverrides = {
   ],
 };
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-/** Scrolls `text` into view first, which also waits for it. */
-async function captureAt(page: Page, text: string, stateName: string) {
+async function captureCentered(page: Page, text: string, stateName: string) {
   await page
     .getByText(text, { exact: true })
     .last()
@@ -66,7 +62,7 @@ async function captureAt(page: Page, text: string, stateName: string) {
 
 test('wizard: basics', async ({ app, page }) => {
   await app.signIn(await createCandidate({ profile: null }));
-  await captureAt(page, 'Full name', 'wizard-basics');
+  await captureCentered(page, 'Full name', 'wizard-basics');
   await pressButton(page, /^Country code/);
   await captureScreen(page, 'country-picker');
   await page.getByLabel('Search countries').fill('atlantis');
@@ -74,7 +70,7 @@ test('wizard: basics', async ({ app, page }) => {
   await pressButton(page, 'Close');
   await page.getByLabel('Phone').fill('020');
   await pressButton(page, 'Next');
-  await captureAt(page, 'E-mail', 'wizard-basics-errors');
+  await captureCentered(page, 'E-mail', 'wizard-basics-errors');
 });
 
 test('wizard: empty steps', async ({ app, page }) => {
@@ -85,7 +81,7 @@ test('wizard: empty steps', async ({ app, page }) => {
     await captureScreen(page, `wizard-${step}-empty`);
     await pressButton(page, 'Next');
   }
-  await captureAt(page, 'Skip and finish', 'wizard-video');
+  await captureCentered(page, 'Skip and finish', 'wizard-video');
 });
 
 test('wizard: skills', async ({ app, page }) => {
@@ -101,12 +97,12 @@ test('wizard: skills', async ({ app, page }) => {
   await pressButton(page, /^Figma/);
   await page.getByLabel('Skill', { exact: true }).fill('graphql');
   await pressButton(page, 'Save skill');
-  await captureAt(page, 'Skill already added', 'skill-sheet-duplicate');
+  await captureCentered(page, 'Skill already added', 'skill-sheet-duplicate');
 });
 
 test('wizard: experience', async ({ app, page }) => {
   await app.signIn(await createCandidate({ profile: { ...PROFILE, setupStep: 'experience' } }));
-  await captureAt(page, 'Roles', 'wizard-experience');
+  await captureCentered(page, 'Roles', 'wizard-experience');
   await pressButton(page, 'Edit total experience');
   await captureScreen(page, 'experience-total-sheet');
   await pressButton(page, 'Close');
@@ -123,7 +119,7 @@ test('edit: education draft', async ({ app, page }) => {
   await pressButton(page, 'Add education');
   await page.getByLabel('School or university').fill('TU Berlin');
   await pressButton(page, 'Close');
-  await captureAt(page, 'Continue your draft', 'edit-education');
+  await captureCentered(page, 'Continue your draft', 'edit-education');
   await pressButton(page, 'Continue your draft');
   await captureScreen(page, 'education-sheet-draft');
 });
@@ -138,9 +134,9 @@ test('edit: preferences', async ({ app, page }) => {
 
 test('profile', async ({ app, page }) => {
   await app.signIn(await createCandidate({ profile: PROFILE, salary: SALARY }), '/profile');
-  await captureAt(page, 'Add an intro video', 'profile');
-  await captureAt(page, 'Mobile Engineer', 'profile-career');
-  await captureAt(page, 'Share as PDF', 'profile-details');
+  await captureCentered(page, 'Add an intro video', 'profile');
+  await captureCentered(page, 'Mobile Engineer', 'profile-career');
+  await captureCentered(page, 'Share as PDF', 'profile-details');
   await pressButton(page, 'Edit skills');
   await app.goOffline();
   await pressButton(page, /^GraphQL/);
@@ -151,25 +147,25 @@ test('profile', async ({ app, page }) => {
 
 test('profile: empty', async ({ app, page }) => {
   await app.signIn(await createCandidate(), '/profile');
-  await captureAt(page, 'Education', 'profile-empty');
+  await captureCentered(page, 'Education', 'profile-empty');
 });
 
 test('profile: longest content', async ({ app, page }) => {
   await app.signIn(await createCandidate({ profile: LONGEST_PROFILE }), '/profile');
-  await captureAt(page, 'Secondary', 'profile-longest');
-  await captureAt(page, 'Experience', 'profile-longest-career');
-  await captureAt(page, 'Phone', 'profile-longest-details');
+  await captureCentered(page, 'Secondary', 'profile-longest');
+  await captureCentered(page, 'Experience', 'profile-longest-career');
+  await captureCentered(page, 'Phone', 'profile-longest-details');
 });
 
 test('import', async ({ app, page }) => {
   await app.signIn(await createCandidate({ profile: { skills: ['SQL'] } }), '/profile/import');
-  await captureAt(page, 'Skip the typing', 'import');
+  await captureCentered(page, 'Skip the typing', 'import');
   await chooseImportFiles(page, { name: 'cv.pdf', buffer: Buffer.from('%PDF-1.7') });
   await captureScreen(page, 'import-error');
   await chooseImportFiles(page, { name: 'Skills.csv', buffer: Buffer.from('Name\nSQL') });
   await captureScreen(page, 'import-empty');
   await chooseImportFiles(page, readFixture('resume.json'));
   await captureScreen(page, 'import-review');
-  await captureAt(page, 'Secondary skills', 'import-review-skills');
-  await captureAt(page, 'Skipped or changed', 'import-review-notices');
+  await captureCentered(page, 'Secondary skills', 'import-review-skills');
+  await captureCentered(page, 'Skipped or changed', 'import-review-notices');
 });

@@ -1,13 +1,13 @@
-import type { Page } from '@playwright/test';
 import { getParticipantsPath, MINUTE_MS } from '@rolelight/domain';
 import { cancelSlot, createCandidate, getAdminFirestore, updateRecord } from '../../dev/src/fixtures';
 import { createJoinableInterview } from '../../dev/src/fixtures/joinableInterview';
 import type { FakeCall } from '../../dev/src/services/room/fake/createFakeRoomServices';
 import { joinAsInterviewer, leaveAsInterviewer } from '../../dev/src/services/room/interviewerStandIn';
-import { getRoomPath, pressButton } from '../room/roomSteps';
-import { captureScreen } from '../support/captureScreen';
+import { getRoomPath } from '../room/roomSteps';
+import { captureWhenVisible } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import type { PreviewApp } from '../support/PreviewApp';
-import { expect, test } from '../support/test';
+import { test } from '../support/test';
 
 declare const fakeCall: FakeCall;
 
@@ -15,11 +15,6 @@ const LONG_NAMES = {
   companyName: 'Internationale Gesellschaft für Medizinische Datenverarbeitung mbH',
   jobTitle: 'Principal Mobile Platform Engineer, Patient Experience and Clinical Integrations',
 };
-
-async function captureWhenVisible(page: Page, text: string, stateName: string) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, stateName);
-}
 
 async function openRoom(app: PreviewApp, ...overrides: Parameters<typeof createJoinableInterview>) {
   const { candidate, interview } = await createJoinableInterview(...overrides);

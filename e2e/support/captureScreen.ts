@@ -1,6 +1,7 @@
-import { test, type Page } from '@playwright/test';
+import { test, type Locator, type Page } from '@playwright/test';
 import path from 'node:path';
 import { ROOT_DIRECTORY } from '../../dev/src/processes/directories';
+import { getVisibleText } from './controls';
 
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
@@ -44,4 +45,17 @@ export async function captureScreen(page: Page, stateName: string) {
     images.unshift(await page.screenshot({ path: path.join(outputDirectory, 'variants', fileName) }));
   }
   await writeContactSheet(page, images, path.join(outputDirectory, `${stateName}.png`));
+}
+
+export async function captureWhenVisible(page: Page, text: string | RegExp, stateName: string) {
+  await getVisibleText(page, text).waitFor();
+  await captureScreen(page, stateName);
+}
+
+/** Scrolls `locator` into view first, which also waits for it. */
+export async function captureInView(locator: Locator, stateName: string) {
+  // What is in view in the smallest variant is in view in the others too.
+  await locator.page().setViewportSize(SMALL_VIEWPORT);
+  await locator.scrollIntoViewIfNeeded();
+  await captureScreen(locator.page(), stateName);
 }

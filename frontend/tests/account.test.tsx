@@ -10,14 +10,10 @@ import {
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
 import { renderApp } from './support/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
+import { fillFields, pressButton } from './support/userActions';
 
 async function submitDeletionForm(confirmation, password, buttonName = 'Delete my account') {
-  fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), confirmation);
-  fireEvent.changeText(screen.getByLabelText('Your password'), password);
+  await fillFields({ 'Type DELETE to confirm': confirmation, 'Your password': password });
   await pressButton(buttonName);
 }
 

@@ -1,16 +1,12 @@
 import { createCandidate } from '@rolelight/dev/src/fixtures';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { AccessibilityInfo, TextInput } from 'react-native';
 import { renderApp } from './support/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { fillFields, pressButton } from './support/userActions';
 
 async function submitCredentials({ email, password }, buttonName) {
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  await fillFields({ 'E-mail': email, Password: password });
   await pressButton(buttonName);
 }
 
@@ -120,7 +116,7 @@ describe('creating an account', () => {
 describe('resetting the password', () => {
   async function requestPasswordReset(email) {
     await renderApp();
-    fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
+    await fillFields({ 'E-mail': email });
     await pressButton('Forgot password');
     await pressButton('Send reset link');
     await screen.findByRole('heading', { name: 'Check your inbox' });

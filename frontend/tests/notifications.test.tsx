@@ -9,11 +9,12 @@ import {
   setApplicationStatus,
 } from '@rolelight/dev/src/fixtures';
 import { MINUTE_MS, type ApplicationStatus } from '@rolelight/domain';
-import { cleanupAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { defineNotificationTask } from '../src/data/notifications/backgroundSync';
 import { createApplicant } from './support/createApplicant';
 import { renderApp, type TestApp } from './support/renderApp';
+import { pressButton, pressControl } from './support/userActions';
 
 const getDeliveredTitles = ({ services }: TestApp) =>
   services.notifier.deliveredNotifications.map(({ title }) => title);
@@ -63,7 +64,7 @@ describe('alerts', () => {
 
   it('names the company once the candidate turns that on', async () => {
     const { application, notifier } = await openSettings('interested');
-    await userEvent.press(screen.getByRole('switch', { name: 'Show company names' }));
+    await pressControl('switch', 'Show company names');
 
     await setApplicationStatus(application.id, 'shortlisted');
 
@@ -119,7 +120,7 @@ describe('reminders', () => {
   it('removes them when their toggle is turned off', async () => {
     const { notifier } = await openSettingsWithReminders();
 
-    await userEvent.press(screen.getByRole('switch', { name: 'Interview reminders' }));
+    await pressControl('switch', 'Interview reminders');
 
     await waitFor(() => expect(notifier.scheduledNotifications).toEqual([]));
   });
@@ -173,7 +174,7 @@ describe('permission', () => {
       prepare: ({ services }) => (services.notifier.promptResult = 'blocked'),
     });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+    await pressButton('Open settings');
 
     expect(app.services.openSystemSettings).toHaveBeenCalledTimes(1);
   });

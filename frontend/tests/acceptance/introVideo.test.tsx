@@ -2,11 +2,7 @@ import { createCandidate, getAdminFirestore, queryRecords, readRecord } from '@r
 import { introVideoSchema, profileSchema } from '@rolelight/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, type TestApp } from '../support/renderApp';
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => void fireEvent.press(button));
-}
+import { pressButton } from '../support/userActions';
 
 async function openVideoStep() {
   const candidate = await createCandidate({ profile: { setupStep: 'introVideo' } });

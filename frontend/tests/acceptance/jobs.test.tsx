@@ -1,8 +1,9 @@
 import { closeJob, createCandidate, createJob } from '@rolelight/dev/src/fixtures';
 import { getShardId } from '@rolelight/domain';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { renderApp } from '../support/renderApp';
+import { fillFields, pressButton } from '../support/userActions';
 
 // The database is shared, so a skill that only one job requires puts that job at the top of Home.
 async function createMatch(jobFields = {}) {
@@ -13,10 +14,6 @@ async function createMatch(jobFields = {}) {
 }
 
 const findJobCard = (job) => screen.findByRole('button', { name: new RegExp(`^${job.title},`) });
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 async function pullToRefresh() {
   await act(() => screen.getByTestId('job-list').props.refreshControl.props.onRefresh());
@@ -29,7 +26,7 @@ describe('Home', () => {
     expect(await screen.findByText('Complete your skills to see matches')).toBeVisible();
 
     await pressButton('Add skills');
-    fireEvent.changeText(await screen.findByLabelText('Add a skill'), 'TypeScript');
+    await fillFields({ 'Add a skill': 'TypeScript' });
     await pressButton('Add TypeScript');
     await pressButton('Save skill');
     await waitFor(() => expect(screen.queryByText('Save skill')).not.toBeOnTheScreen());

@@ -1,22 +1,11 @@
 import { buildExperience, createCandidate, queryRecords, readRecord, updateRecord } from '@rolelight/dev/src/fixtures';
 import type { ProfileOverrides } from '@rolelight/dev/src/fixtures';
 import { draftSchema, profileSchema, salarySchema } from '@rolelight/domain';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { renderApp } from '../support/renderApp';
 import { setTimeZone } from '../support/setTimeZone';
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
-async function fillFields(textsByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    const input = await screen.findByLabelText(label);
-    await act(async () => fireEvent.changeText(input, text));
-  }
-}
+import { fillFields, pressButton, pressControl } from '../support/userActions';
 
 async function openApp(profile: ProfileOverrides | null, path?: string) {
   const candidate = await createCandidate({ profile });
@@ -26,18 +15,18 @@ async function openApp(profile: ProfileOverrides | null, path?: string) {
 }
 
 async function chooseUnitedKingdom() {
-  await pressControl(/^Country code/);
+  await pressButton(/^Country code/);
   await fillFields({ 'Search countries': 'uk' });
-  await pressControl('United Kingdom, +44', 'radio');
+  await pressControl('radio', 'United Kingdom, +44');
 }
 
 async function fillNewRole(description: string) {
-  await pressControl('Add a role');
+  await pressButton('Add a role');
   await fillFields({ 'Job title': 'Buyer', Company: 'Harbor Foods', 'Start year': '2012' });
   await fillFields({ 'Description (optional)': description });
-  await pressControl('Start month: Choose');
-  await pressControl('Sep', 'radio');
-  await pressControl('I work here now', 'switch');
+  await pressButton('Start month: Choose');
+  await pressControl('radio', 'Sep');
+  await pressControl('switch', 'I work here now');
 }
 
 describe('the wizard', () => {
@@ -45,7 +34,7 @@ describe('the wizard', () => {
     await renderApp({ path: 'create-account' });
 
     await fillFields({ 'E-mail': `${crypto.randomUUID()}@example.com`, Password: 'correct horse battery' });
-    await pressControl('Create account');
+    await pressButton('Create account');
 
     expect(await screen.findByText('Profile 0% complete')).toBeOnTheScreen();
     for (const label of ['Full name', 'Headline (optional)', 'E-mail', 'Phone', 'City']) {
@@ -57,14 +46,14 @@ describe('the wizard', () => {
     const { readProfile, waitForProfile } = await openApp({ setupStep: 'skills', skills: ['Java'] });
 
     await fillFields({ 'Add a skill': 'java' });
-    await pressControl('Add java');
-    await pressControl('Secondary', 'radio');
-    await pressControl('Save skill');
+    await pressButton('Add java');
+    await pressControl('radio', 'Secondary');
+    await pressButton('Save skill');
 
     expect(await screen.findByText('Skill already added')).toBeOnTheScreen();
     // The queue is ordered, so a saved skill would reach the server before the next step does.
-    await pressControl('Close');
-    await pressControl('Next');
+    await pressButton('Close');
+    await pressButton('Next');
     await waitForProfile({ setupStep: 'experience' });
     expect(Object.values((await readProfile()).skills)).toMatchObject([{ name: 'Java', kind: 'primary' }]);
   });
@@ -73,9 +62,9 @@ describe('the wizard', () => {
     const { waitForProfile, email } = await openApp(null);
 
     await fillFields({ 'Full name': 'अनु शर्मा', Phone: '020 7946 0958', City: 'London' });
-    await pressControl('Use my sign-in address');
+    await pressButton('Use my sign-in address');
     await chooseUnitedKingdom();
-    await pressControl('Next');
+    await pressButton('Next');
 
     await waitForProfile({ fullName: 'अनु शर्मा', email, phone: '+442079460958', setupStep: 'skills' });
   });
@@ -83,7 +72,7 @@ describe('the wizard', () => {
   it('clears the phone error when the right country is chosen', async () => {
     await openApp(null);
     await fillFields({ Phone: '020 7946 0958' });
-    await pressControl('Next');
+    await pressButton('Next');
     await screen.findByText(/isn't a valid number/);
 
     await chooseUnitedKingdom();
@@ -95,14 +84,14 @@ describe('the wizard', () => {
     await openApp(null);
     await fillFields({ 'Full name': 'M' });
 
-    await pressControl('Next');
+    await pressButton('Next');
 
     expect(await screen.findByText('Enter your name, 2–80 characters')).toBeOnTheScreen();
   });
 
   it('resumes at the saved step after a restart', async () => {
     const { app } = await openApp({ setupStep: 'skills' });
-    await pressControl('Next');
+    await pressButton('Next');
 
     await app.restart();
 
@@ -123,7 +112,7 @@ describe('the wizard', () => {
     it("opens the previous step on Android's back button", async () => {
       const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
       await openApp({ setupStep: 'education' });
-      await pressControl('Next');
+      await pressButton('Next');
       await screen.findByLabelText('Expected salary');
 
       await act(async () => addEventListener.mock.lastCall?.[1]());
@@ -135,7 +124,7 @@ describe('the wizard', () => {
   it('opens Home when the video is skipped', async () => {
     await openApp({ setupStep: 'introVideo' });
 
-    await pressControl('Skip and finish');
+    await pressButton('Skip and finish');
 
     expect(await screen.findByText('Complete your skills to see matches')).toBeOnTheScreen();
   });
@@ -143,7 +132,7 @@ describe('the wizard', () => {
   it('stores the completeness after "I have no work experience yet"', async () => {
     const { waitForProfile } = await openApp({ setupStep: 'experience' });
 
-    await pressControl('I have no work experience yet', 'checkbox');
+    await pressControl('checkbox', 'I have no work experience yet');
 
     await waitForProfile({ hasNoExperience: true, completeness: 40 });
   });
@@ -156,7 +145,7 @@ describe('editing the profile', () => {
     await app.goOffline();
     await updateRecord('profiles', uid, { headline: 'Written elsewhere' });
 
-    await pressControl('Save');
+    await pressButton('Save');
     await app.goOnline();
 
     await waitForProfile({ city: 'Lisbon', headline: 'Written elsewhere' });
@@ -164,13 +153,13 @@ describe('editing the profile', () => {
 
   it('shows a salary back and saves that amount', async () => {
     const { uid } = await openApp({}, 'profile/edit/preferences');
-    await pressControl(/^Currency/);
+    await pressButton(/^Currency/);
     await fillFields({ 'Search currencies': 'eur' });
-    await pressControl('Euro, EUR', 'radio');
+    await pressControl('radio', 'Euro, EUR');
 
     await fillFields({ 'Expected salary': '85.000' });
     expect(await screen.findByText('€85,000 per year')).toBeOnTheScreen();
-    await pressControl('Save');
+    await pressButton('Save');
 
     const salary = await waitFor(() => readRecord('salaries', uid, salarySchema));
     expect(salary).toMatchObject({ currentSalary: null, expectedSalary: 85000, salaryCurrency: 'EUR' });
@@ -180,7 +169,7 @@ describe('editing the profile', () => {
     setTimeZone('Asia/Kolkata');
     const { app } = await openApp({}, 'profile/edit/experience');
     await fillNewRole('');
-    await pressControl('Save role');
+    await pressButton('Save role');
 
     setTimeZone('America/Los_Angeles');
     await app.restart({ path: 'profile' });
@@ -193,7 +182,7 @@ describe('editing the profile', () => {
     await fillNewRole('');
     await app.goOffline();
 
-    await pressControl('Save role');
+    await pressButton('Save role');
 
     expect(await screen.findByLabelText('Waiting to send')).toBeOnTheScreen();
   });
@@ -204,39 +193,39 @@ describe('editing the profile', () => {
     await fillNewRole(description);
     await app.goOffline();
     await updateRecord('profiles', uid, { 'experience.last': buildExperience({ id: 'last' }) });
-    await pressControl('Save role');
+    await pressButton('Save role');
     await app.goOnline();
     await screen.findByText("A change to your experience wasn't saved");
 
     await app.restart({ path: 'profile/edit/experience' });
 
     expect(await screen.findByText(/It goes over a limit/)).toBeOnTheScreen();
-    await pressControl('Continue your draft');
+    await pressButton('Continue your draft');
     expect(await screen.findByDisplayValue(description)).toBeOnTheScreen();
   });
 
   it('shows the saved values again when a draft is discarded', async () => {
     await openApp({ education: [{}] }, 'profile/edit/education');
-    await pressControl(/BSc Computer Science/);
+    await pressButton(/BSc Computer Science/);
     await fillFields({ Qualification: 'MSc' });
-    await pressControl('Close');
+    await pressButton('Close');
     await waitFor(() =>
       expect(screen.queryByDisplayValue('MSc', { includeHiddenElements: true })).not.toBeOnTheScreen(),
     );
-    await pressControl(/BSc Computer Science/);
+    await pressButton(/BSc Computer Science/);
 
-    await pressControl('Discard draft');
+    await pressButton('Discard draft');
 
     expect(screen.getByLabelText('Qualification')).toHaveDisplayValue('BSc Computer Science');
   });
 
   it('restores a removed skill with Undo', async () => {
     await openApp({ skills: ['Java'] }, 'profile/edit/skills');
-    await pressControl(/^Java$/);
-    await pressControl('Remove');
+    await pressButton(/^Java$/);
+    await pressButton('Remove');
     await screen.findByText('0 of 15');
 
-    await pressControl('Undo');
+    await pressButton('Undo');
 
     expect(await screen.findByText('1 of 15')).toBeOnTheScreen();
   });
@@ -247,8 +236,8 @@ describe('import and export', () => {
     const { app, waitForProfile } = await openApp({}, 'profile/import');
     app.services.setPickedFile('resume.json', '{"basics": {"name": "Other Name", "label": "Buyer"}}');
 
-    await pressControl('Choose a file');
-    await pressControl('Import 1 item');
+    await pressButton('Choose a file');
+    await pressButton('Import 1 item');
 
     await waitForProfile({ fullName: 'Maya Okafor', headline: 'Buyer' });
   });
@@ -257,7 +246,7 @@ describe('import and export', () => {
     const { app } = await openApp({}, 'profile');
     app.services.documents.sharePdf.mockRejectedValue(new Error('no space left on device'));
 
-    await pressControl(/Share as PDF/);
+    await pressButton(/Share as PDF/);
 
     expect(await screen.findByText(/Couldn't create the file/)).toBeOnTheScreen();
   });

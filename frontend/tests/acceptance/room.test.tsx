@@ -2,24 +2,10 @@ import { cancelSlot, getAdminFirestore, updateRecord } from '@rolelight/dev/src/
 import { createJoinableInterview } from '@rolelight/dev/src/fixtures/joinableInterview';
 import { joinAsInterviewer, leaveAsInterviewer } from '@rolelight/dev/src/services/room/interviewerStandIn';
 import { getParticipantsPath, MINUTE_MS, SECOND_MS } from '@rolelight/domain';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
-
-const appStateListeners = new Set();
-
-beforeEach(() => {
-  jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-});
-
-const setAppState = (appState) => act(async () => appStateListeners.forEach((listener) => listener(appState)));
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
+import { setAppState } from '../support/systemEvents';
+import { pressButton } from '../support/userActions';
 
 async function openRoom({ prepare, interviewOverrides } = {}) {
   const { candidate, interview } = await createJoinableInterview(interviewOverrides);

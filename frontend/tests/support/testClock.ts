@@ -3,9 +3,6 @@ export function createTestClock() {
   let offsetMs = 0;
   return {
     getCurrentTime: () => Date.now() + offsetMs,
-    setCurrentTime(time: number) {
-      offsetMs = time - Date.now();
-    },
     advanceTime(durationMs: number) {
       offsetMs += durationMs;
     },
