@@ -7,13 +7,10 @@ import {
   setApplicationStatus,
 } from '@rolelight/dev/src/fixtures';
 import { applicationSchema, DAY_MS, MINUTE_MS, slotSchema } from '@rolelight/domain';
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { createApplicant } from '../support/createApplicant';
 import { renderApp } from '../support/renderApp';
-
-async function pressControl(role: 'button' | 'tab' | 'radio', name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
+import { pressButton, pressControl } from '../support/userActions';
 
 async function openTwoProposedSlots() {
   const { candidate, application } = await createApplicant('shortlisted');
@@ -25,15 +22,15 @@ async function openTwoProposedSlots() {
 }
 
 async function withdrawApplication() {
-  await pressControl('button', 'Withdraw application');
-  await userEvent.press(await screen.findByLabelText('Withdraw'));
+  await pressButton('Withdraw application');
+  await pressButton('Withdraw');
 }
 
 describe('acceptance check 7: only one slot can be accepted', () => {
   it('declines the second slot', async () => {
     const { secondSlot } = await openTwoProposedSlots();
 
-    await pressControl('button', 'Accept');
+    await pressButton('Accept');
     await screen.findByText('Interview booked');
 
     expect(await readRecord('slots', secondSlot.id, slotSchema)).toMatchObject({ status: 'declined' });
@@ -42,8 +39,8 @@ describe('acceptance check 7: only one slot can be accepted', () => {
   it('shows the application as interview scheduled', async () => {
     await openTwoProposedSlots();
 
-    await pressControl('button', 'Accept');
-    await pressControl('button', 'Not now');
+    await pressButton('Accept');
+    await pressButton('Not now');
     await pressControl('tab', /Applications/);
 
     expect(await screen.findByText('Interview scheduled')).toBeOnTheScreen();
@@ -52,8 +49,8 @@ describe('acceptance check 7: only one slot can be accepted', () => {
   it('prompts to add the accepted time to the calendar', async () => {
     const { app, firstSlot } = await openTwoProposedSlots();
 
-    await pressControl('button', 'Accept');
-    await pressControl('button', 'Add to calendar and close');
+    await pressButton('Accept');
+    await pressButton('Add to calendar and close');
 
     await screen.findByText('Added to your calendar');
     expect(app.services.calendar.addEvent).toHaveBeenCalledWith(
@@ -67,8 +64,8 @@ describe('slots', () => {
     const { app } = await openTwoProposedSlots();
     app.services.calendar.addEvent.mockReturnValue(new Promise(() => {}));
 
-    await pressControl('button', 'Accept');
-    await pressControl('button', 'Add to calendar and close');
+    await pressButton('Accept');
+    await pressButton('Add to calendar and close');
 
     await waitFor(() => expect(screen.queryByText('Interview booked')).not.toBeOnTheScreen());
   });
@@ -76,8 +73,8 @@ describe('slots', () => {
   it('declines only the selected slot', async () => {
     const { firstSlot, secondSlot } = await openTwoProposedSlots();
 
-    await pressControl('button', 'Decline');
-    await pressControl('button', 'Decline this time');
+    await pressButton('Decline');
+    await pressButton('Decline this time');
     await screen.findByText('Time declined');
 
     const slots = await Promise.all([firstSlot, secondSlot].map(({ id }) => readRecord('slots', id, slotSchema)));
@@ -154,7 +151,7 @@ describe('acceptance check 10: feedback after interview', () => {
     await renderApp({ candidate, path: 'interviews' });
 
     await pressControl('tab', 'Past');
-    await pressControl('button', /Read feedback/);
+    await pressButton(/Read feedback/);
 
     expect(await findScoreLabels('Technical')).toEqual(['Problem solving: 4 out of 5', 'System design: 3 out of 5']);
     expect(await findScoreLabels('Soft skills')).toEqual(['Communication: 5 out of 5', 'Teamwork: 4 out of 5']);
@@ -178,7 +175,7 @@ describe('acceptance check 11: withdraw application', () => {
   async function openInterestedApplication() {
     const { candidate, application } = await createApplicant('interested');
     const app = await renderApp({ candidate, path: 'applications' });
-    await pressControl('button', /Frontend Engineer/);
+    await pressButton(/Frontend Engineer/);
     await screen.findByRole('button', { name: 'Withdraw application' });
     return { app, application };
   }
@@ -195,9 +192,10 @@ describe('acceptance check 11: withdraw application', () => {
     await openInterestedApplication();
     await withdrawApplication();
 
-    await pressControl('button', 'View job');
+    await pressButton('View job');
     await screen.findByText(/Build the checkout/);
 
+    expect(screen.getByText('Withdrawn')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Interested' })).not.toBeOnTheScreen();
   });
 
