@@ -91,6 +91,15 @@ describe('session', () => {
 });
 
 describe('profile visibility', () => {
+  it('does not offer matched jobs before the wizard is finished', async () => {
+    const candidate = await createCandidate({ profile: { setupStep: 'basics' } });
+    await renderApp({ candidate, path: 'settings/visibility' });
+
+    await screen.findByText('Only you can see your profile');
+
+    expect(screen.queryByText('See matched jobs')).not.toBeOnTheScreen();
+  });
+
   it('drops a company when it rejects the application', async () => {
     const candidate = await createCandidate();
     const application = await createApplication(candidate, await createJob());

@@ -28,7 +28,6 @@ export const jobIndexShardSchema = z.object({
   revision: z.int(),
   updatedAt: timestampSchema,
 });
-export type JobIndexShard = z.infer<typeof jobIndexShardSchema>;
 
 export type JobSummary = Omit<Job, 'description' | 'status'>;
 

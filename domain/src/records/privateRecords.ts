@@ -36,4 +36,3 @@ export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
  * `expiresAt` is null until the deletion has finished; a TTL policy then removes the document.
  */
 export const accountDeletionSchema = z.object({ expiresAt: timestampSchema.nullable() });
-export type AccountDeletion = z.infer<typeof accountDeletionSchema>;

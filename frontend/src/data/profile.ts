@@ -31,6 +31,11 @@ export function useProfileFields(): ProfileFields {
   return useProfile().data ?? BLANK_PROFILE_FIELDS;
 }
 
+/** Until then the navigator has only the wizard, the import and the settings. */
+export function useIsSetupFinished(): boolean {
+  return useProfileFields().setupStep === null;
+}
+
 /** Every method queues its edit. The first edit of a new account also creates the blank profile. */
 export interface ProfileEditor {
   /** Pass only the changed fields. The entries of a map are merged into the stored ones. */

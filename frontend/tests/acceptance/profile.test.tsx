@@ -184,7 +184,7 @@ describe('editing the profile', () => {
 
     await pressButton('Save role');
 
-    expect(await screen.findByLabelText('Waiting to send')).toBeOnTheScreen();
+    expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
   });
 
   it('keeps the reason and the text of a refused role across a restart', async () => {

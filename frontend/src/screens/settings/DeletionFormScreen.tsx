@@ -2,6 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { signInSchema } from '../../components/auth/authForms';
+import { AUTH_FAILURE_MESSAGES } from '../../components/auth/useAuthSubmit';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { FormTextField } from '../../components/ui/FormTextField';
@@ -15,7 +17,7 @@ import { getAuthFailure } from '../../data/session/auth';
 
 const deletionFormSchema = z.object({
   confirmation: z.string().refine((text) => text.trim() === 'DELETE', 'Type DELETE in capital letters'),
-  password: z.string().min(1, 'Enter your password'),
+  password: signInSchema.shape.password,
 });
 
 interface DeletionFormScreenProps extends Pick<ScreenHeaderProps, 'title' | 'onBack' | 'headerRight'> {
@@ -39,10 +41,8 @@ export function DeletionFormScreen({ submitLabel, children, ...headerProps }: De
     const failure = getAuthFailure(error);
     if (failure === 'invalid-credentials') {
       setError('password', { message: "That password isn't right" });
-    } else if (failure === 'too-many-attempts') {
-      setError('root', { message: 'Too many attempts. Wait a few minutes and try again.' });
     } else {
-      setError('root', { message: "Can't connect, try again" });
+      setError('root', { message: AUTH_FAILURE_MESSAGES[failure === 'unknown' ? 'unreachable' : failure] });
     }
   }
 
@@ -81,6 +81,7 @@ export function DeletionFormScreen({ submitLabel, children, ...headerProps }: De
         label="Your password"
         secureTextEntry
         autoCapitalize="none"
+        autoCorrect={false}
         autoComplete="current-password"
         returnKeyType="done"
       />

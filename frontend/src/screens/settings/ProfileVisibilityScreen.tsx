@@ -7,6 +7,7 @@ import { QueryStateView } from '../../components/ui/QueryStateView';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenContent } from '../../components/ui/ScreenContent';
 import { useApplications } from '../../data/applications';
+import { useIsSetupFinished } from '../../data/profile';
 import { useEditQueueState } from '../../data/queue/useEditQueue';
 import { formatCount } from '../../formatting/text';
 import type { StackScreenProps } from '../../navigation/types';
@@ -17,6 +18,8 @@ import { CompanyAccessCard } from './CompanyAccessCard';
 export function ProfileVisibilityScreen({ navigation }: StackScreenProps<'ProfileVisibility'>): ReactElement {
   const applicationsQuery = useApplications();
   const pendingEdits = useEditQueueState((state) => state.pendingEdits);
+  const isSetupFinished = useIsSetupFinished();
+  const openHome = (): void => navigation.popTo('Tabs', { screen: 'Home' });
 
   function renderCompanies(companies: CompanyAccess[]): ReactElement {
     if (companies.length === 0) {
@@ -26,7 +29,7 @@ export function ProfileVisibilityScreen({ navigation }: StackScreenProps<'Profil
             illustration="privacy"
             title="Only you can see your profile"
             message="A company sees your profile, salary and intro video only after you tap Interested on one of its jobs."
-            action={{ label: 'See matched jobs', onPress: () => navigation.popTo('Tabs', { screen: 'Home' }) }}
+            action={isSetupFinished ? { label: 'See matched jobs', onPress: openHome } : undefined}
           />
         </ScreenContent>
       );

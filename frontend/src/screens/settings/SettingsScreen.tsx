@@ -9,13 +9,13 @@ import { Screen } from '../../components/ui/Screen';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { Text } from '../../components/ui/Text';
 import { useServices } from '../../contexts/ServicesContext';
-import { useProfile } from '../../data/profile';
+import { useIsSetupFinished } from '../../data/profile';
 import { useSignInEmail } from '../../data/session/auth';
 import type { StackScreenProps } from '../../navigation/types';
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactElement {
   const { appInfo } = useServices();
-  const isSetupFinished = useProfile().data?.setupStep === null;
+  const isSetupFinished = useIsSetupFinished();
   const email = useSignInEmail();
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
   return (
