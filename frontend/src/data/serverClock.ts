@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { useAccount } from '../contexts/AccountContext';
 import { useServices } from '../contexts/ServicesContext';
 import { callFunction } from '../services/core/callFunction';
+import { updateClockOffset } from './clockOffset';
 import type { AccountStorage } from './core/accountStorage';
 
 const CLOCK_OFFSET_KEY = 'clockOffset';
@@ -21,15 +22,18 @@ export function useServerClock(): () => number {
   const { data: offsetMs } = useQuery({
     queryKey: [CLOCK_OFFSET_KEY],
     async queryFn() {
+      const sentAt = getCurrentTime();
       const { serverTime } = await callFunction(firebase.functions, getServerTimeContract, null);
-      // Measured on receipt, not at the midpoint: a function's cold start delays only the request.
-      const measuredOffsetMs = serverTime - getCurrentTime();
-      await storage.write(CLOCK_OFFSET_KEY, measuredOffsetMs);
-      return measuredOffsetMs;
+      const sample = { sentAt, serverTime, receivedAt: getCurrentTime() };
+      const nextOffsetMs = updateClockOffset(readClockOffset(storage), sample);
+      await storage.write(CLOCK_OFFSET_KEY, nextOffsetMs);
+      return nextOffsetMs;
     },
     initialData: () => readClockOffset(storage),
     initialDataUpdatedAt: 0,
     staleTime: CLOCK_OFFSET_MAX_AGE_MS,
+    // The candidate may have set the clock in the system settings.
+    refetchOnWindowFocus: 'always',
   });
   return useCallback(() => getCurrentTime() + offsetMs, [getCurrentTime, offsetMs]);
 }

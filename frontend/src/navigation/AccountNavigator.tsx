@@ -21,6 +21,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
 import { useNavigationTheme } from '../theme';
 import { accountLinking } from './linking';
+import { overrideRootRouter } from './rootRouter';
 import { RootStack, SCREEN_OPTIONS } from './RootStack';
 import { TabNavigator } from './TabNavigator';
 
@@ -34,7 +35,7 @@ export const AccountNavigator = memo(function AccountNavigator({
 }: AccountNavigatorProps): ReactElement {
   return (
     <NavigationContainer theme={useNavigationTheme()} linking={accountLinking}>
-      <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <RootStack.Navigator screenOptions={SCREEN_OPTIONS} UNSTABLE_router={overrideRootRouter}>
         {isSetupFinished ? (
           <>
             <RootStack.Screen name="Tabs" component={TabNavigator} />

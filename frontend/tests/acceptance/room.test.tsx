@@ -4,7 +4,7 @@ import { joinAsInterviewer, leaveAsInterviewer } from '@rolelight/dev/src/servic
 import { getParticipantsPath, MINUTE_MS, SECOND_MS } from '@rolelight/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
-import { setAppState } from '../support/systemEvents';
+import { openLink, setAppState } from '../support/systemEvents';
 import { pressButton } from '../support/userActions';
 
 async function openRoom({ prepare, interviewOverrides } = {}) {
@@ -95,6 +95,20 @@ describe('before joining', () => {
     const { interview } = await joinRoom({ prepare: ({ clock }) => clock.advanceTime(-15 * MINUTE_MS) });
 
     expect(await readInterviewStatus(interview)).toBe('live');
+  });
+
+  it('stays open when a clock that was 15 minutes ahead is corrected', async () => {
+    const { app } = await openRoom({ prepare: ({ clock }) => clock.advanceTime(15 * MINUTE_MS) });
+    await waitFor(async () =>
+      expect(await app.storage.getAllKeys()).toContainEqual(expect.stringMatching(/clockOffset$/)),
+    );
+    await setAppState('background');
+    app.clock.advanceTime(-15 * MINUTE_MS);
+    await screen.findByRole('button', { name: /^Join opens in/ });
+
+    await setAppState('active');
+
+    expect(await screen.findByRole('button', { name: 'Join now' })).toBeVisible();
   });
 
   it('counts down until the room opens', async () => {
@@ -208,6 +222,26 @@ describe('after a drop', () => {
     await setAppState('active');
 
     expect(await screen.findByText(/^5[0-8] s$/)).toBeVisible();
+  });
+});
+
+describe('opening another screen during the call', () => {
+  it('keeps the call while it asks about a tapped notification', async () => {
+    const { app, interview, listOpenTracks } = await startCall();
+
+    app.services.notifier.emitTap({ type: 'interview', id: interview.id });
+
+    await screen.findByText('Leave the interview?');
+    expect(listOpenTracks()).toEqual(['audio on', 'video on']);
+  });
+
+  it("opens the calendar entry's link once leaving is confirmed", async () => {
+    const { interview } = await startCall();
+    await openLink(`rolelight://interviews/${interview.id}`);
+
+    await pressButton('Leave for now');
+
+    expect(await screen.findByText('How to prepare')).toBeVisible();
   });
 });
 
