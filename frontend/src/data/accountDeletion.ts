@@ -7,6 +7,7 @@ import { useSession } from '../contexts/SessionContext';
 import { callFunction } from '../services/core/callFunction';
 import { defineDocumentResource } from './core/resource';
 import { useResource } from './core/useResource';
+import type { Account } from './session/account';
 
 const MUTATION_KEY = [deleteAccountContract.name];
 const DELETION_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -18,6 +19,10 @@ const deletionMarkerResource = defineDocumentResource({
   schema: accountDeletionSchema,
   getPath: (uid) => `accountDeletions/${uid}`,
 });
+
+export function hasDeletionMarker({ cache }: Account): boolean {
+  return Boolean(cache.queryClient.getQueryData([deletionMarkerResource.key]));
+}
 
 export function useAccountDeletionState(): 'none' | 'running' | 'interrupted' {
   const { firebase } = useServices();

@@ -1,12 +1,19 @@
-import { createCandidate, getAdminFirestore, queryRecords, readRecord } from '@rolelight/dev/src/fixtures';
+import {
+  createCandidate,
+  getAdminAuth,
+  getAdminFirestore,
+  queryRecords,
+  readRecord,
+  writeRecord,
+} from '@rolelight/dev/src/fixtures';
 import { introVideoSchema, profileSchema } from '@rolelight/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, type TestApp } from '../support/renderApp';
-import { pressButton } from '../support/userActions';
+import { fillFields, pressButton } from '../support/userActions';
 
 async function openVideoStep() {
   const candidate = await createCandidate({ profile: { setupStep: 'introVideo' } });
-  return { uid: candidate.uid, app: await renderApp({ candidate }) };
+  return { candidate, uid: candidate.uid, app: await renderApp({ candidate }) };
 }
 
 async function uploadClip(app: TestApp, clip = { content: 'first', durationMs: 60_000 }) {
@@ -106,6 +113,36 @@ describe('the Intro Video step', () => {
     await pressButton('Open settings');
 
     expect(app.services.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('an unsent recording', () => {
+  async function recordClip() {
+    const { candidate, app } = await openVideoStep();
+    app.services.videoControls.setNextClip();
+    await pressButton('Record video');
+    await screen.findByRole('button', { name: 'Use this video' });
+    return { candidate, app };
+  }
+
+  it('waits for the next sign-in when the session expires', async () => {
+    const { candidate, app } = await recordClip();
+
+    await app.services.firebase.auth.signOut();
+    await fillFields({ 'E-mail': candidate.email, Password: candidate.password });
+    await pressButton('Sign in');
+    await pressButton('Use this video');
+
+    await waitForVideoStatuses(candidate.uid, ['ready']);
+  });
+
+  it('is removed when another device deletes the account', async () => {
+    const { candidate, app } = await recordClip();
+
+    await writeRecord('accountDeletions', { id: candidate.uid, expiresAt: Date.now() });
+    await getAdminAuth().deleteUser(candidate.uid);
+
+    await waitFor(() => expect(app.services.videoControls.countLocalFiles()).toBe(0));
   });
 });
 

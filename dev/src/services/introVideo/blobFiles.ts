@@ -34,6 +34,10 @@ export function createBlobFiles(store: BlobStore): VideoFiles {
       return blob ? describeBlob(blob) : null;
     },
 
+    async deleteTemporaryFile(temporaryUri) {
+      URL.revokeObjectURL(temporaryUri);
+    },
+
     async deleteDirectory(directoryPath) {
       const paths = [...(await store.keys())].filter((path) => path.startsWith(`${directoryPath}/`));
       await Promise.all(paths.map((path) => store.delete(path)));

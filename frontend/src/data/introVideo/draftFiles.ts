@@ -46,8 +46,10 @@ export function createDraftFiles(
       throw new UploadError('compression-failed', error);
     });
     // After a failed export, iOS resolves with the original file, which may hold the candidate's location.
-    if (signal.aborted || getFileName(outputUri) === getFileName(original.uri)) {
-      throw new UploadError('compression-failed');
+    if (getFileName(outputUri) === getFileName(original.uri)) throw new UploadError('compression-failed');
+    if (signal.aborted) {
+      await videoFiles.deleteTemporaryFile(outputUri);
+      throw new UploadError('interrupted');
     }
     return videoFiles.moveFile(outputUri, getCompressedPath(clip));
   }

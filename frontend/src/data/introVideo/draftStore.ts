@@ -5,7 +5,7 @@ import type { AccountStorage } from '../core/accountStorage';
 import { videoDraftSchema } from './draft';
 import type { VideoDraft } from './draft';
 
-const DRAFT_STORAGE_KEY = 'introVideoDraft';
+export const VIDEO_DRAFT_STORAGE_KEY = 'introVideoDraft';
 
 export type CaptureSource = 'camera' | 'library';
 export type CaptureProblem = ClipProblem | 'camera-denied' | 'microphone-denied';
@@ -22,7 +22,7 @@ export interface DraftState {
 export type DraftStore = StoreApi<DraftState>;
 
 function readDraft(storage: AccountStorage): VideoDraft | null {
-  return storage.read(DRAFT_STORAGE_KEY, videoDraftSchema.nullable()) ?? null;
+  return storage.read(VIDEO_DRAFT_STORAGE_KEY, videoDraftSchema.nullable()) ?? null;
 }
 
 export function hasVideoDraft(storage: AccountStorage): boolean {
@@ -38,7 +38,7 @@ export function createDraftStore(storage: AccountStorage): DraftStore {
     captureProblem: null,
   }));
   store.subscribe(({ draft }, previousState) => {
-    if (draft !== previousState.draft) void storage.write(DRAFT_STORAGE_KEY, draft);
+    if (draft !== previousState.draft) void storage.write(VIDEO_DRAFT_STORAGE_KEY, draft);
   });
   return store;
 }

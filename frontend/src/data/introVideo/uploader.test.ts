@@ -212,6 +212,17 @@ describe('cancelling an upload', () => {
     expect(videoControls.listStoredContents()).toEqual([]);
   });
 
+  it('leaves no file behind when the compression had already finished', async () => {
+    const { workflow, videoControls } = await previewClip();
+    const upload = workflow.startUpload();
+
+    workflow.cancelUpload();
+    await upload;
+    await workflow.discardDraft();
+
+    expect(videoControls.countLocalFiles()).toBe(0);
+  });
+
   it('gives the next attempt another id than the removed record', async () => {
     const { workflow, records } = await startStalledUpload();
 

@@ -2,7 +2,9 @@ import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 import type { Services } from '../../services/types';
+import { hasDeletionMarker } from '../accountDeletion';
 import { deleteIntroVideoFiles } from '../introVideo/draftFiles';
+import { hasVideoDraft, VIDEO_DRAFT_STORAGE_KEY } from '../introVideo/draftStore';
 import { clearNotifications } from '../notifications/syncNotifications';
 import { QUEUE_STORAGE_KEY } from '../queue/editQueue';
 import { closeAccount, openAccount } from './account';
@@ -21,6 +23,13 @@ export interface Session {
   start(): () => void;
   /** Also removes the account's data from the device, unsent edits included. */
   signOut(): Promise<void>;
+}
+
+function listUnsentDataKeys({ queue, storage }: Account): string[] {
+  const keys = [];
+  if (queue.store.getState().pendingEdits.length > 0) keys.push(QUEUE_STORAGE_KEY);
+  if (hasVideoDraft(storage)) keys.push(VIDEO_DRAFT_STORAGE_KEY);
+  return keys;
 }
 
 export function createSession(services: Services): Session {
@@ -45,9 +54,11 @@ export function createSession(services: Services): Session {
       storage.removeItem(LAST_UID_KEY),
       account.storage.remove(account.storage.listKeys().filter((key) => !retainedKeys.includes(key))),
       clearNotifications(services, account.uid),
-      deleteIntroVideoFiles(services.videoFiles, account.uid),
       services.documents.deleteTemporaryFiles(),
     ];
+    if (!retainedKeys.includes(VIDEO_DRAFT_STORAGE_KEY)) {
+      removals.push(deleteIntroVideoFiles(services.videoFiles, account.uid));
+    }
     await Promise.all(removals.map((removal) => removal.catch(crashReporter.reportError)));
   }
 
@@ -60,11 +71,8 @@ export function createSession(services: Services): Session {
   async function handleAuthChange(uid: string | undefined): Promise<void> {
     const { account } = store.getState();
     if (account && account.uid === uid) return;
-    if (account) {
-      // The session expired without a sign-out, so unsent edits wait for the next sign-in.
-      const hasPendingEdits = account.queue.store.getState().pendingEdits.length > 0;
-      await endSession(account, hasPendingEdits ? [QUEUE_STORAGE_KEY] : []);
-    }
+    // The session expired without a sign-out, so unsent edits and recordings wait for the next sign-in.
+    if (account) await endSession(account, hasDeletionMarker(account) ? [] : listUnsentDataKeys(account));
     if (uid) await beginSession(uid);
     store.setState({ isRestoring: false });
   }

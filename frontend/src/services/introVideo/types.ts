@@ -27,6 +27,7 @@ export interface VideoFile {
 export interface VideoFiles {
   moveFile(temporaryUri: string, path: string): Promise<VideoFile>;
   getFile(path: string): Promise<VideoFile | null>;
+  deleteTemporaryFile(temporaryUri: string): Promise<void>;
   /** Does nothing when `path` does not exist. */
   deleteDirectory(path: string): Promise<void>;
 }

@@ -19,6 +19,10 @@ export const videoFiles: VideoFiles = {
     return file.exists ? describeFile(file) : null;
   },
 
+  async deleteTemporaryFile(temporaryUri) {
+    new File(temporaryUri).delete();
+  },
+
   async deleteDirectory(path) {
     const directory = new Directory(Paths.document, path);
     if (directory.exists) directory.delete();

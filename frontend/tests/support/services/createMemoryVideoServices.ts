@@ -41,6 +41,7 @@ export function createMemoryVideoServices() {
       const file = filesByUri.get(DOCUMENTS_URI + path);
       return file ? { uri: DOCUMENTS_URI + path, sizeBytes: file.sizeBytes } : null;
     },
+    deleteTemporaryFile: async (temporaryUri) => void filesByUri.delete(temporaryUri),
     deleteDirectory: async (path) => listUris(path).forEach((uri) => filesByUri.delete(uri)),
   };
 
