@@ -158,7 +158,7 @@ test("does not offer another candidate's room", async ({ page, openRoom }) => {
 
   await openRoom(await createCandidate(), interview);
 
-  await expect(page.getByText('Interview not found')).toBeVisible();
+  await expect(page.getByText("Couldn't find this interview")).toBeVisible();
 });
 
 test("refuses a request for another candidate's room", async ({ page, openRoom }) => {

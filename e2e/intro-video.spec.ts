@@ -54,7 +54,7 @@ test('rejects a file that is not a video', async ({ app, page }) => {
 
   await chooseClip(page, filePath);
 
-  await expect(page.getByText("We couldn't read that video")).toBeVisible();
+  await expect(page.getByText("Couldn't read that video")).toBeVisible();
 });
 
 test('retries a 60-second upload that was cut midway, and plays it', async ({ app, page }) => {

@@ -21,7 +21,7 @@ test('capture', async ({ app, page }) => {
   const textFilePath = test.info().outputPath('notes.mp4');
   writeFileSync(textFilePath, 'plain text');
   await chooseClip(page, textFilePath);
-  await captureInView(page.getByText("We couldn't read"), 'unreadable');
+  await captureInView(page.getByText("Couldn't read"), 'unreadable');
 
   await page.evaluate(() => Object.assign(navigator.permissions, { query: async () => ({ state: 'denied' }) }));
   await pressButton(page, 'Record video');
@@ -89,7 +89,7 @@ test('video that is not stored on the device', async ({ app, page }) => {
   await captureInView(page.getByLabel('Loading video'), 'loading');
 
   await app.goOffline();
-  await captureInView(getButton(page, 'Try again'), 'load-error');
+  await captureInView(getButton(page, 'Retry'), 'load-error');
 });
 
 test('published video', async ({ app, page }) => {
@@ -103,7 +103,7 @@ test('published video', async ({ app, page }) => {
   await pressButton(page, 'Cancel');
 
   await pressButton(page, 'Play intro video');
-  await captureInView(getButton(page, 'Try again'), 'playback-error');
+  await captureInView(getButton(page, 'Retry'), 'playback-error');
 
   await page.reload();
   await pressButton(page, 'Re-record');

@@ -107,5 +107,5 @@ test('after the room closes', async ({ app, page }) => {
 
 test('an unknown interview', async ({ app, page }) => {
   await app.signIn(await createCandidate(), getRoomPath({ id: 'unknown' }));
-  await captureWhenVisible(page, 'Interview not found', 'not-found');
+  await captureWhenVisible(page, "Couldn't find this interview", 'not-found');
 });

@@ -18,7 +18,7 @@ export function ApplicationHeading({ application, detail, hasChevron = false }: 
   const { jobTitle, companyId, companyName } = application;
   const maxLineCount = hasChevron ? 2 : undefined;
   return (
-    <Row gap="md">
+    <Row gap="md" align={hasChevron ? 'center' : 'flex-start'}>
       <CompanyLogo companyId={companyId} name={companyName} />
       <Stack flex={1} gap="xxs">
         <Text variant="cardTitle" numberOfLines={maxLineCount}>

@@ -1,6 +1,7 @@
-import type { ApplicationProgress } from '@rolelight/domain';
+import { isInterviewUpcoming, type ApplicationProgress } from '@rolelight/domain';
 import type { ReactElement } from 'react';
 import { useIsEditPending } from '../../data/queue/useEditQueue';
+import { JoinButton } from '../interviews/JoinButton';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { SectionLabel } from '../ui/SectionLabel';
@@ -19,7 +20,8 @@ export function ApplicationOverviewCard({
   progress: ApplicationProgress;
   now: number;
 }): ReactElement {
-  const { application } = progress;
+  const { application, interviewEntries } = progress;
+  const upcomingEntry = interviewEntries.find(({ interview }) => isInterviewUpcoming(interview, now));
   const nextStep = useIsEditPending(application.id)
     ? `This change is saved on your phone. ${application.companyName} gets it as soon as you're online.`
     : formatNextStep(progress, now);
@@ -34,6 +36,7 @@ export function ApplicationOverviewCard({
         <SectionLabel>What happens next</SectionLabel>
         <Text>{nextStep}</Text>
       </Stack>
+      {upcomingEntry && <JoinButton interview={upcomingEntry.interview} />}
       <ApplicationActions application={application} />
     </Card>
   );

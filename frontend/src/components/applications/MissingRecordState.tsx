@@ -14,5 +14,11 @@ export function MissingRecordState({ title }: { title: string }): ReactElement {
 
   if (isOffline) return <ErrorState kind="offline" onRetry={onRefresh} />;
   if (isRefreshing) return <Skeleton />;
-  return <ErrorState title={title} message="It may belong to another account." onRetry={onRefresh} />;
+  return (
+    <ErrorState
+      title={title}
+      message="The link may be out of date, or belong to another account."
+      onRetry={onRefresh}
+    />
+  );
 }

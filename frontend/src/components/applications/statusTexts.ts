@@ -41,14 +41,14 @@ export function formatNextStep(progress: ApplicationProgress, now: number): stri
       return `${companyName} reviews your profile. If you're shortlisted, they propose interview times here.`;
     case 'shortlisted':
       return needsAnswer(progress, now)
-        ? 'Accept one of the proposed times. The others are declined for you.'
+        ? 'Accept a time that suits you. Any others are declined for you.'
         : `${companyName} can propose interview times. They will appear here.`;
     case 'interview_scheduled':
       return 'The interview is a video call in this app. You can join from 10 minutes before the start.';
     case 'interviewed':
       return `${companyName} decides whether to make an offer, hold another round or close the application.`;
     case 'offered':
-      return `Congratulations! ${companyName} can reach you with the terms by the e-mail or phone in your profile.`;
+      return `Congratulations! ${companyName} will contact you about the terms, so check that your e-mail and phone number are up to date.`;
     case 'rejected':
       return `${companyName} isn't moving forward. This application no longer gives them access to your profile.`;
     case 'withdrawn':

@@ -4,9 +4,11 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
+import { Illustration } from '../ui/Illustration';
 import { RadioRow } from '../ui/RadioRow';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
+import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import type { SheetVisibility } from './FormSheet';
 
@@ -59,9 +61,12 @@ function OptionList({ searchLabel, listOptions, selectedValue, onSelect }: Optio
           </View>
         )}
         ListEmptyComponent={
-          <Text color="textMuted" align="center">
-            Nothing matches. Check the spelling or try the code.
-          </Text>
+          <Stack style={styles.emptyResult}>
+            <Illustration name="search" />
+            <Text color="textMuted" align="center">
+              Nothing matches. Check the spelling or try the code.
+            </Text>
+          </Stack>
         }
       />
     </>
@@ -87,4 +92,7 @@ export function OptionPickerSheet({
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: spacing.xxs, paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.xxs, paddingVertical: spacing.xs },
+  emptyResult: { padding: spacing.xxl },
+});

@@ -51,7 +51,7 @@ export function InterviewTabContent({ tab, progressList, now, onBooked }: Interv
         illustration="interviews"
         title={hasUpcomingItems || hasPastItems ? EMPTY_TEXTS_BY_TAB[tab].title : 'No interviews yet'}
         message={EMPTY_TEXTS_BY_TAB[tab].message}
-        action={{ label: 'Browse jobs', onPress: () => navigation.navigate('Tabs', { screen: 'Home' }) }}
+        action={{ label: 'See matched jobs', onPress: () => navigation.navigate('Tabs', { screen: 'Home' }) }}
         secondaryAction={{ label: 'Test my setup', onPress: () => navigation.navigate('DeviceCheck') }}
       />
     </ScreenContent>

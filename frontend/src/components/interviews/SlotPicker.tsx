@@ -74,7 +74,7 @@ export function SlotPicker({ proposal: { application, options }, now, onBooked }
       <ConfirmSheet
         isVisible={isConfirmingDecline}
         title="Decline this time?"
-        message={`You can't accept ${selection ? formatDateTime(selection.slot.startAt, now) : 'it'} afterwards. Your application stays on the shortlist.`}
+        message={`${selection ? formatDateTime(selection.slot.startAt, now) : 'This time'} will no longer be available to you. Your application stays on the shortlist.`}
         confirmLabel="Decline this time"
         cancelLabel="Keep it"
         isDestructive

@@ -13,7 +13,7 @@ const TAG_BY_STATUS: Record<DisplayedStatus, { label: string; tone: Tone; icon: 
   processing: { label: 'Processing', tone: 'accent', icon: 'film-outline' },
   uploading: { label: 'Uploading', tone: 'info', icon: 'cloud-upload-outline' },
   failed: { label: 'Failed', tone: 'danger', icon: 'alert-circle' },
-  waiting: { label: 'Waiting to sync', tone: 'warning', icon: 'time-outline' },
+  waiting: { label: 'Waiting to send', tone: 'warning', icon: 'cloud-upload-outline' },
   ready: { label: 'Ready', tone: 'success', icon: 'checkmark' },
 };
 

@@ -31,7 +31,7 @@ export function StageError({ message, onRetry }: { message: string; onRetry: () 
       <Text role="alert" variant="bodyStrong" align="center">
         {message}
       </Text>
-      <Button label="Try again" variant="secondary" size="compact" icon="refresh" onPress={onRetry} />
+      <Button label="Retry" variant="secondary" size="compact" icon="refresh" onPress={onRetry} />
     </Stack>
   );
 }

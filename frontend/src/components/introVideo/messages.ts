@@ -9,7 +9,7 @@ export const AUDIENCE_TEXT = 'Only for companies you apply to.';
 
 export const TEXT_BY_CAPTURE_PROBLEM: Record<CaptureProblem, { title?: string; message: string }> = {
   'duration-out-of-range': { message: `Video must be ${DURATION_RANGE_TEXT}` },
-  unreadable: { title: "We couldn't read that video", message: 'Choose another one or record it again.' },
+  unreadable: { title: "Couldn't read that video", message: 'Choose another one or record it again.' },
   'camera-denied': {
     title: 'Camera access is off',
     message: 'Allow it in settings to record, or choose a video you already have.',
@@ -26,7 +26,7 @@ export const MESSAGE_BY_UPLOAD_FAILURE: Record<UploadFailure, string> = {
   interrupted: 'The app closed before the upload finished.',
   refused: "The server didn't accept the upload.",
   'too-many-uploads': 'Too many uploads in a short time. Wait a few minutes.',
-  'compression-failed': "We couldn't compress the video. Check that your phone has free space.",
+  'compression-failed': "Couldn't compress the video. Check that your phone has free space.",
   'too-large': `The video is over ${maxSizeMegabytes} MB even after compression. Try a shorter one.`,
   'file-missing': 'The video is no longer on this phone. Record or choose it again.',
   unknown: 'Something went wrong.',

@@ -49,7 +49,7 @@ type SkillSectionProps = SkillPartition & Pick<JobSkillsCardProps, 'onAddSkill'>
 
 function SkillSection({ title, heldNames, missingNames, onAddSkill }: SkillSectionProps): ReactElement {
   return (
-    <Stack gap="xxs">
+    <Stack gap="xs">
       <SectionLabel>{title}</SectionLabel>
       {heldNames.length > 0 && (
         <SkillRow label="You have">
@@ -86,18 +86,19 @@ function MissingSkill({ name, onAddSkill }: Pick<JobSkillsCardProps, 'onAddSkill
 /** The tags stand beside the label when they fit on its line, and otherwise under it. */
 function SkillRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
-    <ChipRow>
+    <Row wrap style={styles.skillRow}>
       <Text variant="caption" color="textMuted" style={styles.rowLabel}>
         {label}
       </Text>
       <Stack style={styles.tags}>
         <ChipRow>{children}</ChipRow>
       </Stack>
-    </ChipRow>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  skillRow: { rowGap: spacing.none },
   rowLabel: { minWidth: 2 * spacing.xxxl, paddingVertical: spacing.xs },
   tags: { maxWidth: '100%' },
   tag: { justifyContent: 'center', maxWidth: '100%', paddingVertical: spacing.xs },

@@ -11,7 +11,7 @@ interface SectionDefinition {
 }
 
 export const SECTIONS: Record<SetupStep, SectionDefinition> = {
-  basics: { label: 'Basics', question: 'Tell us about you', isForm: true },
+  basics: { label: 'Basics', question: 'Tell us about yourself', isForm: true },
   skills: { label: 'Skills', question: 'What are you good at?', isForm: false },
   experience: { label: 'Experience', question: 'Where have you worked?', isForm: false },
   education: { label: 'Education', question: 'What did you study?', isForm: false },

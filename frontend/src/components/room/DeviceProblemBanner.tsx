@@ -30,7 +30,7 @@ export function DeviceProblemBanner({ deviceCheck }: { deviceCheck: DeviceCheck 
   const { microphoneStatus, cameraStatus, openSettings, retry } = deviceCheck;
   const actions = {
     denied: { label: 'Open settings', onPress: openSettings },
-    unavailable: { label: 'Try again', onPress: retry },
+    unavailable: { label: 'Retry', onPress: retry },
   };
   if (microphoneStatus === 'denied' || microphoneStatus === 'unavailable') {
     return (

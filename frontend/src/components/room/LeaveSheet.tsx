@@ -47,7 +47,7 @@ export function LeaveSheet({
         />
       )}
       <Button label="Leave for now" variant={canFinish ? 'secondary' : 'danger'} onPress={onLeave} />
-      <Button label="Stay in the room" variant="ghost" size="compact" onPress={closeSheet} />
+      <Button label="Stay in the room" variant={canFinish ? 'ghost' : 'secondary'} onPress={closeSheet} />
     </>
   );
 
@@ -55,7 +55,7 @@ export function LeaveSheet({
     <ThemeContext value={darkTheme}>
       <Sheet isVisible={isVisible} title="Leave the interview?" onClose={closeSheet} footer={footer}>
         <Text color="textMuted">
-          {canFinish && 'Finishing ends the call for everyone and cannot be undone. '}
+          {canFinish && "Finishing ends the call for everyone and can't be undone. "}
           If you leave for now, you can rejoin while the room is open.
         </Text>
         {error && (

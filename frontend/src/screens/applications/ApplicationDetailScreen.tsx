@@ -42,7 +42,7 @@ export function ApplicationDetailScreen({ navigation, route }: StackScreenProps<
   }
 
   return (
-    <Screen title="Application" onBack={navigation.goBack} {...refreshProps}>
+    <Screen title="Application details" onBack={navigation.goBack} {...refreshProps}>
       <QueryStateView queries={[progressQuery, notesQuery]} errorTitle="Couldn't load this application">
         {renderContent}
       </QueryStateView>

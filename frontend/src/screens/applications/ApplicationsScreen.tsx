@@ -20,7 +20,7 @@ function formatSubtitle(progressList: ApplicationProgress[], now: number): strin
 export function ApplicationsScreen({ navigation }: TabScreenProps<'Applications'>): ReactElement {
   const progressQuery = useApplicationProgress();
   const now = useScheduleTime(progressQuery.data);
-  const browseAction = { label: 'Browse jobs', onPress: () => navigation.navigate('Home') };
+  const browseAction = { label: 'See matched jobs', onPress: () => navigation.navigate('Home') };
 
   return (
     <Screen title="Applications" subtitle={formatSubtitle(progressQuery.data ?? [], now)} isScrollable={false}>

@@ -39,7 +39,7 @@ export function InterviewDetailScreen({ navigation, route }: StackScreenProps<'I
   }
 
   return (
-    <Screen title="Interview" onBack={navigation.goBack} {...refreshProps}>
+    <Screen title="Interview details" onBack={navigation.goBack} {...refreshProps}>
       <QueryStateView queries={[progressQuery]} errorTitle="Couldn't load this interview">
         {renderContent}
       </QueryStateView>

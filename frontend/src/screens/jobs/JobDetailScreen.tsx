@@ -44,7 +44,12 @@ export function JobDetailScreen({ navigation, route }: StackScreenProps<'JobDeta
     return (
       <>
         {job.status === 'closed' && (
-          <Banner tone="warning" title="This job has closed" message="It takes no new applications." isAnnounced />
+          <Banner
+            tone="warning"
+            title="This job has closed"
+            message="The company is no longer taking applications."
+            isAnnounced
+          />
         )}
         {isHidden && <Banner tone="neutral" icon="eye-off-outline" message="You hid this job from your lists." />}
         <JobOverviewCard job={job} />

@@ -20,7 +20,7 @@ export function SkillInsightsScreen({ navigation }: StackScreenProps<'SkillInsig
     if (!topInsight) {
       return (
         <EmptyState
-          illustration="feedback"
+          illustration="education"
           title="No suggestions yet"
           message={`No single skill would lift a job to ${GOOD_MATCH_SCORE} right now. Check that your profile has all your skills.`}
           action={{

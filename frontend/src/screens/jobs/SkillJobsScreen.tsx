@@ -45,7 +45,9 @@ export function SkillJobsScreen({ navigation, route }: StackScreenProps<'SkillJo
                 illustration="jobs"
                 title={isHeld ? `${skillName} is on your profile` : 'No jobs to lift'}
                 message={
-                  isHeld ? 'Your match scores now count it.' : `No open job reaches ${GOOD_MATCH_SCORE} with it alone.`
+                  isHeld
+                    ? 'Your match scores now count it.'
+                    : `${skillName} alone wouldn't lift any open job to a score of ${GOOD_MATCH_SCORE}.`
                 }
                 action={{ label: 'See matched jobs', onPress: () => navigation.popTo('Tabs', { screen: 'Home' }) }}
               />

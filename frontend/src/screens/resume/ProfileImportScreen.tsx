@@ -8,6 +8,7 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { playErrorHaptic } from '../../components/ui/haptics';
 import { Screen } from '../../components/ui/Screen';
+import { Stack } from '../../components/ui/Stack';
 import { useServices } from '../../contexts/ServicesContext';
 import { useProfileFields } from '../../data/profile';
 import type { StackScreenProps } from '../../navigation/types';
@@ -44,14 +45,14 @@ export function ProfileImportScreen({ navigation }: StackScreenProps<'ProfileImp
         <Banner tone="danger" message={error instanceof ImportError ? error.message : UNREADABLE_FILE_MESSAGE} />
       )}
       {review ? (
-        <>
+        <Stack>
           <EmptyState
             illustration="document"
             title="Nothing new to import"
             message="This file adds nothing to your profile."
           />
           <NoticesCard notices={review.notices} />
-        </>
+        </Stack>
       ) : (
         <ImportInstructions />
       )}

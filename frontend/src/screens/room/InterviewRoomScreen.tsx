@@ -28,13 +28,13 @@ export function InterviewRoomScreen({ navigation, route }: StackScreenProps<'Int
 
   return (
     <Screen title="Interview room" onBack={navigation.goBack}>
-      <QueryStateView queries={[interviewsQuery, applicationsQuery]} errorTitle="Couldn't load the interview">
+      <QueryStateView queries={[interviewsQuery, applicationsQuery]} errorTitle="Couldn't load this interview">
         {() => (
           <EmptyState
             illustration="interviews"
-            title="Interview not found"
+            title="Couldn't find this interview"
             message="The link may be out of date, or belong to another account."
-            action={{ label: 'See my interviews', onPress: () => navigation.popTo('Tabs', { screen: 'Interviews' }) }}
+            action={{ label: 'See interviews', onPress: () => navigation.popTo('Tabs', { screen: 'Interviews' }) }}
           />
         )}
       </QueryStateView>

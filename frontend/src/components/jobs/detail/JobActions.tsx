@@ -36,7 +36,7 @@ export function JobActions({ job }: { job: JobDetails }): ReactElement {
     <Stack gap="sm">
       {isOpen && !application && (
         <Text variant="caption" color="textMuted" align="center">
-          Interested shares your profile, contact details, salary and video with the company.
+          Tapping Interested shares your profile, contact details, salary and video with this company.
         </Text>
       )}
       <Row gap="md">

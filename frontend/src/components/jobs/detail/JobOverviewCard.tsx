@@ -34,7 +34,7 @@ export function JobOverviewCard({ job }: { job: CatalogueJob }): ReactElement {
         <Row wrap align="baseline" style={styles.wrappingRow}>
           <Text variant="heading">{salaryRange}</Text>
           <Text variant="caption" color="textMuted">
-            a year
+            per year
           </Text>
         </Row>
       )}

@@ -29,7 +29,7 @@ export function JobCardSkills({ job, candidate }: { job: JobSummary; candidate: 
         {skillNames.length > MAX_TAG_COUNT && <Tag label={`+${skillNames.length - MAX_TAG_COUNT}`} tone="neutral" />}
       </Row>
       {heldNames.length === 0 && (
-        <IconText icon="information-circle-outline" color="warning" text="No required skill matches" />
+        <IconText icon="information-circle-outline" color="warning" text="You have none of the required skills" />
       )}
     </>
   );

@@ -71,7 +71,7 @@ export function BasicsForm({ profile, ...formProps }: FormProps & { profile: Pro
         returnKeyType="done"
         onSubmitEditing={submit}
       />
-      <IconText icon="lock-closed-outline" text="Only companies you're interested in can see your profile." />
+      <IconText icon="lock-closed-outline" text="Only companies you apply to can see your profile." />
     </Card>
   );
 }

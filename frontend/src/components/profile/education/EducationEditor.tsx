@@ -22,7 +22,7 @@ export function EducationEditor({ profile }: { profile: ProfileFields }): ReactE
         <SectionLabel>Qualifications</SectionLabel>
         {entries.length === 0 && (
           <EmptyListHint
-            illustration="applications"
+            illustration="education"
             message="Degrees, school diplomas, apprenticeships and courses all count."
           />
         )}

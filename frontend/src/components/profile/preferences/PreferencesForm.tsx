@@ -61,7 +61,7 @@ export function PreferencesForm({ profile, salary, ...formProps }: PreferencesFo
           label="Expected salary"
           {...getNextKeyProps('noticePeriodDays')}
         />
-        <IconText icon="lock-closed-outline" text="Only companies you're interested in can see your salary." />
+        <IconText icon="lock-closed-outline" text="Only companies you apply to can see your salary." />
       </Card>
       <Card gap="lg">
         <SectionLabel detail="Optional">Preferences</SectionLabel>

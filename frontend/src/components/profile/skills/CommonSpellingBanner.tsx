@@ -18,7 +18,7 @@ export function CommonSpellingBanner({ control, onAccept }: CommonSpellingBanner
   return (
     <Banner
       tone="accent"
-      message={`It is spelled "${spelling.name}" in ${formatCount(spelling.jobCount, 'open job')}.`}
+      message={`It's spelled "${spelling.name}" in ${formatCount(spelling.jobCount, 'open job')}. Only the same spelling counts as a match.`}
       action={{ label: `Use "${spelling.name}"`, onPress: () => onAccept(spelling.name) }}
     />
   );

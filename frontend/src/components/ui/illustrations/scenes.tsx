@@ -92,6 +92,18 @@ export function FeedbackScene(): ReactElement {
   );
 }
 
+export function EducationScene(): ReactElement {
+  return (
+    <G>
+      <Path d="M48 62v24c0 8 15 14 32 14s32-6 32-14V62z" fill={pink} />
+      <Path d="M80 30l54 23-54 23-54-23z" fill={purple} stroke={purple} strokeWidth={6} strokeLinejoin="round" />
+      <Path d="M80 53l42 9v22" stroke={orange} strokeWidth={4} {...ROUND_STROKE} />
+      <Circle cx={122} cy={90} r={7} fill={orange} />
+      <Sparkle x={34} y={26} />
+    </G>
+  );
+}
+
 export function VideoScene(): ReactElement {
   return (
     <G>

@@ -49,12 +49,12 @@ export function ScreenHeader({
             />
           )}
           {headerLeft}
-          <Stack flex={1} gap="xxs">
+          <Stack flex={1} gap="xxs" style={onBack && styles.compactTitles}>
             <Text role="heading" variant={onBack ? 'cardTitle' : largeTitleVariant} color="onHeader" numberOfLines={2}>
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="caption" color="onHeaderMuted" numberOfLines={3}>
+              <Text variant="caption" color="onHeaderMuted" numberOfLines={onBack ? 2 : 3}>
                 {subtitle}
               </Text>
             ) : null}
@@ -80,6 +80,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   largeContent: { paddingTop: spacing.md, paddingBottom: spacing.lg },
   compactContent: { gap: spacing.xs, paddingBottom: spacing.xs },
+  compactTitles: { paddingVertical: spacing.sm },
   compactBottom: { paddingBottom: spacing.md },
   backButton: { marginLeft: -spacing.md, marginRight: -spacing.sm },
   actions: { marginRight: -spacing.sm, marginVertical: -spacing.sm },

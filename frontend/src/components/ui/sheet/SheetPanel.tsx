@@ -50,7 +50,7 @@ export function SheetPanel({
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         pointerEvents="box-none"
-        style={[styles.keyboardArea, { paddingTop: insets.top + spacing.xxl }]}
+        style={[styles.keyboardArea, { paddingTop: Math.max(insets.top + spacing.xxl, sizes.control) }]}
       >
         <Animated.View
           style={[
