@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getParticipantsPath, MINUTE_MS } from '@rolelight/domain';
-import { createCandidate, getAdminFirestore } from '../dev/src/fixtures';
-import { createJoinableInterview } from '../dev/src/fixtures/joinableInterview';
+import { createCandidate, createJoinableInterview, getAdminFirestore } from '../dev/src/fixtures';
 import { test as base } from './room/callTest';
 import { listOpenTracks, sampleIncomingMedia } from './room/mediaProbe';
 import { pressButton } from './room/roomSteps';

@@ -1,18 +1,16 @@
 import { expect, test } from '@playwright/test';
 import { deleteApp, getApps } from 'firebase/app';
-import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
-import { connectToEmulators } from '../dev/src/emulators/connectToEmulators';
-import { LOOPBACK_HOST, SUITE_PORTS } from '../dev/src/emulators/suites';
+import { connectTestClient } from '../dev/src/emulators/connectTestClient';
 import {
   createApplication,
   createCandidate,
   createCompanyUser,
+  createIntroVideo,
   createJob,
   getAdminFirestore,
   type TestUser,
 } from '../dev/src/fixtures';
-import { createIntroVideo } from '../dev/src/fixtures/introVideos';
 import { copyBlob, createBlobFiles, readBlob } from '../dev/src/services/introVideo/blobFiles';
 import { createFakeMediaStore, createMediaFaults } from '../dev/src/services/introVideo/fakeMediaStore';
 import { buildMediaPublicId, deleteAccountContract, signMediaUrlContract } from '@rolelight/domain';
@@ -33,15 +31,8 @@ const fetchTransport: FileTransport = {
   },
 };
 
-async function connectToFunctions({ email, password }: TestUser) {
-  const { auth, functions } = connectToEmulators({
-    host: LOOPBACK_HOST,
-    ports: SUITE_PORTS.test,
-    persistence: inMemoryPersistence,
-    appName: randomUUID(),
-  });
-  await signInWithEmailAndPassword(auth, email, password);
-  return functions;
+async function connectToFunctions(user: TestUser) {
+  return (await connectTestClient(user)).functions;
 }
 
 async function openS3Store(user: TestUser) {

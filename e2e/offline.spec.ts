@@ -1,5 +1,6 @@
 import { applicationSchema, buildApplicationId, PROFILE_LIMITS, profileSchema } from '@rolelight/domain';
 import {
+  buildProfile,
   closeJob,
   createApplication,
   createCandidate,
@@ -8,7 +9,6 @@ import {
   readRecord,
   updateRecord,
 } from '../dev/src/fixtures';
-import { buildProfile } from '../dev/src/fixtures/builders';
 import { createDemoCandidate } from '../dev/src/seed';
 import { getVisibleText, openTab, pressButton } from './support/controls';
 import { expect, test } from './support/test';

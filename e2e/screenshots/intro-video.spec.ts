@@ -1,6 +1,5 @@
 import { writeFileSync } from 'node:fs';
-import { createCandidate } from '../../dev/src/fixtures';
-import { createIntroVideo } from '../../dev/src/fixtures/introVideos';
+import { createCandidate, createIntroVideo } from '../../dev/src/fixtures';
 import { captureInView } from '../support/captureScreen';
 import { getButton, pressButton } from '../support/controls';
 import { chooseClip, createClip, getStatusTag } from '../support/introVideo';

@@ -1,6 +1,5 @@
 import { getParticipantsPath, MINUTE_MS } from '@rolelight/domain';
-import { cancelSlot, createCandidate, getAdminFirestore, updateRecord } from '../../dev/src/fixtures';
-import { createJoinableInterview } from '../../dev/src/fixtures/joinableInterview';
+import { cancelSlot, createCandidate, createJoinableInterview, updateRecord } from '../../dev/src/fixtures';
 import type { FakeCall } from '../../dev/src/services/room/fake/createFakeRoomServices';
 import { joinAsInterviewer, leaveAsInterviewer } from '../../dev/src/services/room/interviewerStandIn';
 import { getRoomPath } from '../room/roomSteps';
@@ -30,9 +29,9 @@ test('from the device check to the finished interview', async ({ app, page }) =>
   await pressButton(page, 'Leave');
   await captureWhenVisible(page, 'Leave for now', 'leave-sheet');
   await pressButton(page, 'Stay in the room');
-  await joinAsInterviewer(getAdminFirestore(), interview.id);
+  await joinAsInterviewer(interview.id);
   await captureWhenVisible(page, 'Priya Raman', 'call');
-  await leaveAsInterviewer(getAdminFirestore(), interview.id);
+  await leaveAsInterviewer(interview.id);
   await captureWhenVisible(page, 'The interviewer has left', 'interviewer-left');
   await pressButton(page, 'Leave');
   await captureWhenVisible(page, 'Finish interview', 'finish-sheet');
@@ -42,7 +41,7 @@ test('from the device check to the finished interview', async ({ app, page }) =>
 
 test('network problems', async ({ app, page }) => {
   const interview = await openRoom(app);
-  await joinAsInterviewer(getAdminFirestore(), interview.id);
+  await joinAsInterviewer(interview.id);
   await pressButton(page, 'Mute');
   await pressButton(page, 'Join now');
   await page.evaluate(() => (fakeCall.network.isWeak = true));
@@ -62,14 +61,14 @@ test('several interviewers and the longest names', async ({ app, page }) => {
   const interview = await openRoom(app, {}, LONG_NAMES);
   await captureWhenVisible(page, 'Ready', 'pre-join-longest');
   await pressButton(page, 'Join now');
-  await joinAsInterviewer(getAdminFirestore(), interview.id);
-  await joinAsInterviewer(getAdminFirestore(), interview.id);
+  await joinAsInterviewer(interview.id);
+  await joinAsInterviewer(interview.id);
   await captureWhenVisible(page, 'Jonas Weber', 'two-interviewers');
   await updateRecord(getParticipantsPath(interview.roomName), 'stand-in-interviewer-2', {
     isMicOn: false,
     isCameraOn: false,
   });
-  await joinAsInterviewer(getAdminFirestore(), interview.id);
+  await joinAsInterviewer(interview.id);
   await captureWhenVisible(page, 'Amara', 'three-interviewers');
   await cancelSlot(String(interview.slotId));
   await captureWhenVisible(page, 'Interview cancelled', 'cancelled');

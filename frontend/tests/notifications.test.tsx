@@ -1,5 +1,6 @@
 import {
   cancelSlot,
+  createApplicant,
   createApplication,
   createCandidate,
   createFeedback,
@@ -12,7 +13,6 @@ import { MINUTE_MS, type ApplicationStatus } from '@rolelight/domain';
 import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { defineNotificationTask } from '../src/data/notifications/backgroundSync';
-import { createApplicant } from './support/createApplicant';
 import { renderApp, type TestApp } from './support/renderApp';
 import { pressButton, pressControl } from './support/userActions';
 

@@ -15,13 +15,10 @@ import { ServicesContext } from '../src/contexts/ServicesContext';
 import { OfflineError } from '../src/data/core/connection';
 import { RootStack } from '../src/navigation/RootStack';
 import { fontSources } from '../src/theme/fontSources';
+import { pressButton } from './support/userActions';
 
 function renderWithProviders(element) {
   render(element, { wrapper: UiProviders });
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 beforeAll(() => loadAsync(fontSources));
@@ -49,7 +46,7 @@ describe('Sheet', () => {
     ["the system's back event", sendSystemBackEvent],
     ['a swipe down', () => dragSheetDown(120)],
   ])('calls onClose for %s', async (_description, requestClose) => {
-    requestClose();
+    await requestClose();
 
     await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
   });
@@ -115,34 +112,34 @@ describe('toasts', () => {
     );
   }
 
-  it('runs the action', () => {
+  it('runs the action', async () => {
     const onUndo = jest.fn();
     renderWithProviders(<HideButton onUndo={onUndo} />);
-    pressButton('Hide');
+    await pressButton('Hide');
 
-    pressButton('Undo');
+    await pressButton('Undo');
 
     expect(onUndo).toHaveBeenCalledTimes(1);
   });
 
-  it('announces each toast, also one with a repeated message', () => {
+  it('announces each toast, also one with a repeated message', async () => {
     const announceMessage = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
     renderWithProviders(<HideButton />);
 
-    pressButton('Hide');
-    pressButton('Hide');
+    await pressButton('Hide');
+    await pressButton('Hide');
 
     expect(announceMessage.mock.calls).toEqual([['Job hidden'], ['Job hidden']]);
   });
 
-  it('appears once while a sheet is open', () => {
+  it('appears once while a sheet is open', async () => {
     renderWithProviders(
       <Sheet isVisible title="Options" onClose={jest.fn()}>
         <HideButton />
       </Sheet>,
     );
 
-    pressButton('Hide');
+    await pressButton('Hide');
 
     expect(screen.getAllByText('Job hidden')).toHaveLength(1);
   });
@@ -171,11 +168,11 @@ describe('QueryStateView', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
-  it('refetches a failed query on Retry', () => {
+  it('refetches a failed query on Retry', async () => {
     const failedQuery = buildQuery({ error: new Error('read failed') });
     renderQueries(buildQuery({}), failedQuery);
 
-    pressButton('Retry');
+    await pressButton('Retry');
 
     expect(failedQuery.refetch).toHaveBeenCalledTimes(1);
   });
@@ -215,10 +212,10 @@ describe('ErrorBoundary', () => {
     expect(reportError).toHaveBeenLastCalledWith(new Error('render failed'));
   });
 
-  it('mounts its children again on request', () => {
+  it('mounts its children again on request', async () => {
     renderContent.mockImplementation(() => <Text>Matched jobs</Text>);
 
-    pressButton('Back to start');
+    await pressButton('Back to start');
 
     expect(screen.getByText('Matched jobs')).toBeOnTheScreen();
   });

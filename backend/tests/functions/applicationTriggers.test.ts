@@ -1,4 +1,5 @@
 import {
+  createApplicant,
   createApplication,
   createCandidate,
   createJob,
@@ -7,7 +8,6 @@ import {
   updateRecord,
 } from '@rolelight/dev/src/fixtures';
 import { waitForDocument } from '../support/documents';
-import { createCandidateWithApplication } from '../support/scenarios';
 
 const getGrantPath = ({ profileId, companyId }) => `profiles/${profileId}/accessGrants/${companyId}`;
 
@@ -27,7 +27,7 @@ describe('scoreApplication', () => {
 
 describe('reconcileApplication', () => {
   it("moves the grant to the company's other active application after a rejection", async () => {
-    const { candidate, application } = await createCandidateWithApplication('interested');
+    const { candidate, application } = await createApplicant('interested');
     const secondApplication = await createApplication(candidate, await createJob({ companyId: application.companyId }));
 
     await setApplicationStatus(secondApplication.id, 'rejected');
@@ -40,7 +40,7 @@ describe('reconcileApplication', () => {
   });
 
   it('deletes the grant after the rejection of the only application', async () => {
-    const { application } = await createCandidateWithApplication('interested');
+    const { application } = await createApplicant('interested');
 
     await setApplicationStatus(application.id, 'rejected');
 
@@ -49,7 +49,7 @@ describe('reconcileApplication', () => {
   });
 
   it('declines the proposed slots of a withdrawn application', async () => {
-    const { application } = await createCandidateWithApplication('shortlisted');
+    const { application } = await createApplicant('shortlisted');
     const { id } = await createSlot(application);
 
     await updateRecord('applications', application.id, { status: 'withdrawn' });

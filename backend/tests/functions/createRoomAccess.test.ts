@@ -1,5 +1,4 @@
-import { createCandidate, createCompanyUser, updateRecord } from '@rolelight/dev/src/fixtures';
-import { createJoinableInterview } from '@rolelight/dev/src/fixtures/joinableInterview';
+import { createCandidate, createCompanyUser, createJoinableInterview, updateRecord } from '@rolelight/dev/src/fixtures';
 import { getParticipantsPath, MINUTE_MS } from '@rolelight/domain';
 import { admitParticipant } from '../../src/rooms/admitParticipant';
 import { getAdminFirestore } from '../../src/shared/firebase';

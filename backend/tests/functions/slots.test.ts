@@ -1,11 +1,10 @@
-import { createCandidate, createSlot, queryRecords } from '@rolelight/dev/src/fixtures';
+import { createApplicant, createCandidate, createSlot, queryRecords } from '@rolelight/dev/src/fixtures';
 import { interviewSchema, MINUTE_MS } from '@rolelight/domain';
 import { connectClient, getRefusalReason } from '../support/callables';
 import { readStatus } from '../support/documents';
-import { createCandidateWithApplication } from '../support/scenarios';
 
 async function createScenario({ applicationStatus = 'shortlisted', slotFields = {} } = {}) {
-  const { candidate, application } = await createCandidateWithApplication(applicationStatus);
+  const { candidate, application } = await createApplicant(applicationStatus);
   const { callFunction } = await connectClient(candidate);
   return {
     application,

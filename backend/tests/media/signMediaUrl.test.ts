@@ -2,10 +2,10 @@ import {
   createApplication,
   createCandidate,
   createCompanyUser,
+  createIntroVideo,
   createJob,
   getAdminFirestore,
 } from '@rolelight/dev/src/fixtures';
-import { createIntroVideo } from '@rolelight/dev/src/fixtures/introVideos';
 import { buildMediaPublicId, MINUTE_MS, type ApplicationStatus } from '@rolelight/domain';
 import type { Bucket, StoredObject } from '../../src/media/bucket';
 import { deleteAccountMedia } from '../../src/media/deleteAccountMedia';

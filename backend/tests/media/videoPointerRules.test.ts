@@ -1,5 +1,4 @@
-import { createCandidate, updateRecord } from '@rolelight/dev/src/fixtures';
-import { createIntroVideo } from '@rolelight/dev/src/fixtures/introVideos';
+import { createCandidate, createIntroVideo, updateRecord } from '@rolelight/dev/src/fixtures';
 import { deleteDoc, doc, serverTimestamp, setDoc, updateDoc, writeBatch } from 'firebase/firestore';
 import { getDecision, setUpRulesEnvironment } from '../support/rulesEnvironment';
 

@@ -1,7 +1,6 @@
-import { createFeedback, createInterview } from '@rolelight/dev/src/fixtures';
+import { createApplicant, createFeedback, createInterview } from '@rolelight/dev/src/fixtures';
 import { collection, doc, getDoc, getDocs, query, Timestamp, where } from 'firebase/firestore';
 import { getDecision, setUpRulesEnvironment } from '../support/rulesEnvironment';
-import { createCandidateWithApplication } from '../support/scenarios';
 
 const connectAs = setUpRulesEnvironment();
 
@@ -12,7 +11,7 @@ let feedbackIds;
 let draftId;
 
 beforeAll(async () => {
-  ({ application } = await createCandidateWithApplication('interviewed'));
+  ({ application } = await createApplicant('interviewed'));
   uid = application.profileId;
   const interviews = await Promise.all(
     Array.from({ length: 10 }, () => createInterview(application, { status: 'completed' })),

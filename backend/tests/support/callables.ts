@@ -1,21 +1,12 @@
-import { connectToEmulators } from '@rolelight/dev/src/emulators/connectToEmulators';
-import { LOOPBACK_HOST, SUITE_PORTS } from '@rolelight/dev/src/emulators/suites';
+import { connectTestClient } from '@rolelight/dev/src/emulators/connectTestClient';
 import { deleteApp, getApps } from 'firebase/app';
-import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
-import { randomUUID } from 'node:crypto';
 
 afterAll(() => Promise.all(getApps().map(deleteApp)));
 
-/** Returns a client that is signed in as `user`, or signed out without one. */
+/** Unlike the app's, this `callFunction` sends any request unvalidated. */
 export async function connectClient(user?) {
-  const clients = connectToEmulators({
-    host: LOOPBACK_HOST,
-    ports: SUITE_PORTS.test,
-    persistence: inMemoryPersistence,
-    appName: randomUUID(),
-  });
-  if (user) await signInWithEmailAndPassword(clients.auth, user.email, user.password);
+  const clients = await connectTestClient(user);
   const callFunction = async (name, request = null) => (await httpsCallable(clients.functions, name)(request)).data;
   return { ...clients, callFunction };
 }

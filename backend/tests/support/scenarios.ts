@@ -1,18 +1,6 @@
-import {
-  createApplication,
-  createCandidate,
-  createInterview,
-  createJob,
-  writeRecord,
-} from '@rolelight/dev/src/fixtures';
+import { createApplicant, createInterview, writeRecord } from '@rolelight/dev/src/fixtures';
 import { getParticipantsPath, HOUR_MS } from '@rolelight/domain';
 import { readStatus } from './documents';
-
-export async function createCandidateWithApplication(status) {
-  const candidate = await createCandidate();
-  const application = await createApplication(candidate, await createJob(), { status });
-  return { candidate, application };
-}
 
 /** Admits both sides and stores one signal. Only `connectedRoles` have recorded a connected peer. */
 export async function createRoom(interview, connectedRoles = ['candidate', 'interviewer']) {
@@ -42,7 +30,7 @@ export async function createInterviewWithRoom({
   connectedRoles,
   ...interviewFields
 } = {}) {
-  const { candidate, application } = await createCandidateWithApplication(applicationStatus);
+  const { candidate, application } = await createApplicant(applicationStatus);
   const interview = await createInterview(application, { status: 'live', startAt: Date.now(), ...interviewFields });
   const { signalPath } = await createRoom(interview, connectedRoles);
   const readStatuses = async () => ({

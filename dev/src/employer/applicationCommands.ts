@@ -1,4 +1,3 @@
-import { getAdminFirestore } from '@rolelight/backend/src/shared/firebase';
 import { canCompanySetStatus, type ApplicationStatus, type TimeSpan } from '@rolelight/domain';
 import { joinAsInterviewer, leaveAsInterviewer } from '../services/room/interviewerStandIn';
 import { cancelSlot, completeInterview, proposeSlots, setApplicationStatus, writeFeedback } from './actions';
@@ -51,12 +50,12 @@ export const APPLICATION_COMMANDS: ApplicationCommand[] = [
   {
     name: 'join',
     label: 'Interviewer joins',
-    ...defineInterviewStep((id) => joinAsInterviewer(getAdminFirestore(), id)),
+    ...defineInterviewStep(joinAsInterviewer),
   },
   {
     name: 'leave',
     label: 'Interviewer leaves',
-    ...defineInterviewStep((id) => leaveAsInterviewer(getAdminFirestore(), id)),
+    ...defineInterviewStep(leaveAsInterviewer),
   },
   { name: 'complete', label: 'Complete interview', ...defineInterviewStep(completeInterview) },
   {

@@ -1,19 +1,19 @@
+import { createCalendarServices } from '@rolelight/frontend/src/services/calendar/createCalendarServices';
 import { createAuthPersistence } from '@rolelight/frontend/src/services/core/createAuthPersistence';
+import { createDocumentServices } from '@rolelight/frontend/src/services/documents/createDocumentServices';
+import { createNotificationServices } from '@rolelight/frontend/src/services/notifications/createNotificationServices';
 import type { Services } from '@rolelight/frontend/src/services/types';
-import { createPhoneCalendarServices } from './calendar/createPhoneCalendarServices';
 import { createDevCoreServices } from './core/createDevCoreServices';
-import { createPhoneDocumentServices } from './documents/createPhoneDocumentServices';
 import { createPhoneIntroVideoServices } from './introVideo/createPhoneIntroVideoServices';
-import { createPhoneNotificationServices } from './notifications/createPhoneNotificationServices';
 import { createPhoneRoomServices } from './room/createPhoneRoomServices';
 
 export async function createPhoneServices(): Promise<Services> {
   const coreServices = createDevCoreServices(createAuthPersistence());
   return {
     ...coreServices,
-    ...createPhoneCalendarServices(),
-    ...createPhoneDocumentServices(coreServices),
-    ...createPhoneNotificationServices(coreServices),
+    ...createCalendarServices(),
+    ...createDocumentServices(coreServices),
+    ...createNotificationServices(coreServices),
     ...(await createPhoneIntroVideoServices(coreServices)),
     ...(await createPhoneRoomServices(coreServices)),
   };

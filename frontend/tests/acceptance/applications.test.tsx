@@ -1,5 +1,6 @@
 import {
   cancelSlot,
+  createApplicant,
   createFeedback,
   createInterview,
   createSlot,
@@ -8,7 +9,6 @@ import {
 } from '@rolelight/dev/src/fixtures';
 import { applicationSchema, DAY_MS, MINUTE_MS, slotSchema } from '@rolelight/domain';
 import { screen, waitFor, within } from '@testing-library/react-native';
-import { createApplicant } from '../support/createApplicant';
 import { renderApp } from '../support/renderApp';
 import { pressButton, pressControl } from '../support/userActions';
 

@@ -1,10 +1,14 @@
+import { FakeBackgroundTask } from '@rolelight/dev/src/services/notifications/FakeBackgroundTask';
+import { FakeNotifier } from '@rolelight/dev/src/services/notifications/FakeNotifier';
+import { createFakeCall, createFakeRoomServices } from '@rolelight/dev/src/services/room/fake/createFakeRoomServices';
 import { randomUUID } from 'node:crypto';
+import { createElement } from 'react';
+import { View } from 'react-native';
+import type { Calendar } from '../../src/services/calendar/types';
 import type { CoreServices } from '../../src/services/core/types';
-import { createTestCalendarServices } from './services/createTestCalendarServices';
+import type { VideoSurfaceProps } from '../../src/services/introVideo/types';
+import { createMemoryVideoServices } from './services/createMemoryVideoServices';
 import { createTestDocumentServices } from './services/createTestDocumentServices';
-import { createTestIntroVideoServices } from './services/createTestIntroVideoServices';
-import { createTestNotificationServices } from './services/createTestNotificationServices';
-import { createTestRoomServices } from './services/createTestRoomServices';
 
 type DeviceServices = Omit<CoreServices, 'appInfo' | 'generateId' | 'openSystemSettings'>;
 
@@ -19,13 +23,18 @@ export function createTestServices(deviceServices: DeviceServices) {
     generateId: () => randomUUID(),
     openSystemSettings: jest.fn(async () => {}),
   };
+  const fakeCall = createFakeCall();
+  const addEvent: Calendar['addEvent'] = async () => 'saved';
   return {
     ...coreServices,
-    ...createTestCalendarServices(),
-    ...createTestDocumentServices(coreServices),
-    ...createTestIntroVideoServices(coreServices),
-    ...createTestNotificationServices(),
-    ...createTestRoomServices(coreServices),
+    ...createTestDocumentServices(),
+    ...createMemoryVideoServices(),
+    ...createFakeRoomServices(coreServices, fakeCall),
+    fakeCall,
+    VideoSurface: (props: VideoSurfaceProps) => createElement(View, { ...props, testID: 'video-surface' }),
+    calendar: { addEvent: jest.fn(addEvent) },
+    notifier: new FakeNotifier(),
+    backgroundTask: new FakeBackgroundTask(),
   };
 }
 

@@ -1,1 +1,0 @@
-export { createCalendarServices as createPhoneCalendarServices } from '@rolelight/frontend/src/services/calendar/createCalendarServices';

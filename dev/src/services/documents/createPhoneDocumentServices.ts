@@ -1,1 +1,0 @@
-export { createDocumentServices as createPhoneDocumentServices } from '@rolelight/frontend/src/services/documents/createDocumentServices';

@@ -1,1 +1,0 @@
-export { createNotificationServices as createPhoneNotificationServices } from '@rolelight/frontend/src/services/notifications/createNotificationServices';
