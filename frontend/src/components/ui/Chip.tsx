@@ -9,8 +9,7 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   selected?: boolean;
-  /** `checkbox` for a toggle and `radio` for one choice of several. */
-  role?: 'button' | 'checkbox' | 'radio' | 'tab';
+  role?: 'button' | 'checkbox' | 'tab';
   icon?: IconName;
   disabled?: boolean;
   'aria-label'?: string;
@@ -26,7 +25,7 @@ export function Chip({
   'aria-label': accessibleName = label,
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const isCheckable = role === 'checkbox' || role === 'radio';
+  const isCheckable = role === 'checkbox';
   return (
     <Touchable
       role={role}

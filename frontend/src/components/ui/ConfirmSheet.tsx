@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Banner } from './Banner';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -13,8 +12,6 @@ interface ConfirmSheetProps {
   onConfirm: () => void;
   onClose: () => void;
   isDestructive?: boolean;
-  isLoading?: boolean;
-  error?: string;
   children?: ReactNode;
 }
 
@@ -24,19 +21,12 @@ export function ConfirmSheet({
   cancelLabel = 'Cancel',
   onConfirm,
   isDestructive = false,
-  isLoading = false,
-  error,
   children,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   const footer = (
     <>
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'danger' : 'primary'}
-        isLoading={isLoading}
-        onPress={onConfirm}
-      />
+      <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />
       <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
     </>
   );
@@ -44,7 +34,6 @@ export function ConfirmSheet({
     <Sheet {...sheetProps} footer={footer}>
       <Text color="textMuted">{message}</Text>
       {children}
-      {error ? <Banner tone="danger" message={error} /> : null}
     </Sheet>
   );
 }

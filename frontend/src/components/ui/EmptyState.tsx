@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Button, type ButtonAction } from './Button';
@@ -13,18 +13,10 @@ interface EmptyStateProps {
   message?: string;
   action?: ButtonAction & { isLoading?: boolean };
   secondaryAction?: ButtonAction;
-  children?: ReactNode;
 }
 
 /** A card that centres itself in the free height of its parent. */
-export function EmptyState({
-  illustration,
-  title,
-  message,
-  action,
-  secondaryAction,
-  children,
-}: EmptyStateProps): ReactElement {
+export function EmptyState({ illustration, title, message, action, secondaryAction }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.area}>
       <Card gap="lg" style={styles.card}>
@@ -39,7 +31,6 @@ export function EmptyState({
             </Text>
           ) : null}
         </Stack>
-        {children}
         {action && <Button {...action} />}
         {secondaryAction && (
           <Button {...secondaryAction} variant="ghost" size="compact" style={styles.secondaryAction} />

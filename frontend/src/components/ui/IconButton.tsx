@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { createThemedStyles, opacities, radius, sizes, type ColorRole, type IconSize } from '../../theme';
+import { createThemedStyles, radius, sizes, type ColorRole, type IconSize } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -13,7 +13,6 @@ interface IconButtonProps {
   size?: IconSize;
   /** `filled` has the height and shape of a Button, to stand beside one. */
   variant?: 'plain' | 'filled';
-  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,16 +23,14 @@ export function IconButton({
   color = 'accent',
   size = 'lg',
   variant = 'plain',
-  disabled = false,
   style,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
-      disabled={disabled}
       onPress={onPress}
-      style={[styles.button, variant === 'filled' && styles.filled, disabled && styles.disabled, style]}
+      style={[styles.button, variant === 'filled' && styles.filled, style]}
     >
       <Icon name={icon} size={size} color={color} />
     </Touchable>
@@ -48,5 +45,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.accentFill,
   },
-  disabled: { opacity: opacities.disabled },
 }));

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, spacing, useTheme, type ColorRole } from '../../theme';
+import { radius, spacing, useTheme } from '../../theme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
   fraction: number;
   /** The accessible name. */
   label: string;
-  color?: ColorRole;
 }
 
-export function ProgressBar({ fraction, label, color = 'progress' }: ProgressBarProps): ReactElement {
+export function ProgressBar({ fraction, label }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const percentage = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
   return (
@@ -23,7 +22,7 @@ export function ProgressBar({ fraction, label, color = 'progress' }: ProgressBar
       aria-valuenow={percentage}
       style={[styles.bar, { backgroundColor: colors.accentFill }]}
     >
-      <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors[color] }]} />
+      <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors.progress }]} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { MAX_FONT_SCALE, sizes, useTheme } from '../../theme';
 import { Icon } from './Icon';
@@ -11,7 +11,6 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   value: string;
   onChangeText: (text: string) => void;
   variant?: 'surface' | 'header';
-  ref?: Ref<TextInput>;
 }
 
 export function SearchField({ label, variant = 'surface', ...inputProps }: SearchFieldProps): ReactElement {

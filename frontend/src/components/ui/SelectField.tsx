@@ -9,31 +9,22 @@ import { useInputStyles } from './useInputStyles';
 interface SelectFieldProps extends FieldProps {
   /** The chosen option as the user reads it, or "" when there is none. */
   valueText: string;
-  placeholder?: string;
   onPress: () => void;
-  disabled?: boolean;
 }
 
 /** Looks like a TextField and opens the caller's picker. */
-export function SelectField({
-  valueText,
-  placeholder = 'Choose',
-  onPress,
-  disabled = false,
-  ...fieldProps
-}: SelectFieldProps): ReactElement {
+export function SelectField({ valueText, onPress, ...fieldProps }: SelectFieldProps): ReactElement {
   const styles = useInputStyles();
-  const text = valueText || placeholder;
+  const text = valueText || 'Choose';
   return (
     <Field {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}: ${text}`}
-        disabled={disabled}
         onPress={onPress}
-        style={[styles.frame, Boolean(fieldProps.error) && styles.invalid, disabled && styles.disabled]}
+        style={[styles.frame, Boolean(fieldProps.error) && styles.invalid]}
       >
         <Stack flex={1}>
-          <Text variant="input" color={valueText && !disabled ? 'text' : 'textMuted'}>
+          <Text variant="input" color={valueText ? 'text' : 'textMuted'}>
             {text}
           </Text>
         </Stack>

@@ -7,7 +7,6 @@ import { useInputStyles } from './useInputStyles';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   leading?: ReactNode;
-  trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -18,7 +17,6 @@ export function TextField({
   hint,
   error,
   leading,
-  trailing,
   secureTextEntry = false,
   onFocus,
   onBlur,
@@ -51,7 +49,6 @@ export function TextField({
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
           {...inputProps}
         />
-        {trailing}
         {secureTextEntry && (
           <IconButton
             icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}

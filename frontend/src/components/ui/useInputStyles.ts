@@ -20,7 +20,6 @@ export const useInputStyles = createThemedStyles(({ colors }) => ({
     outlineWidth: borderWidths.regular,
   },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
-  disabled: { borderColor: colors.border, backgroundColor: colors.neutralFill },
   input: {
     ...typography.input,
     flex: 1,
