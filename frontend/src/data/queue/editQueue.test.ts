@@ -8,6 +8,10 @@ function createServer(outcome = 'accepted') {
   return { commitWrites: jest.fn(async () => outcome), readDocument: async () => null };
 }
 
+function createFullStorage(storage) {
+  return { ...storage, setItem: () => Promise.reject(new Error('SQLITE_FULL')) };
+}
+
 function buildAutosaveEdit(fields) {
   return { ...cityEdit, refusalNotice: null, draft: { key: 'basics', fields } };
 }
@@ -78,11 +82,20 @@ it.each([
 });
 
 it('sends an edit that a full device could not store', async () => {
-  const fullStorage = { ...createMemoryStorage(), setItem: () => Promise.reject(new Error('SQLITE_FULL')) };
   const server = createServer();
-  const queue = await openTestQueue(fullStorage, server);
+  const queue = await openTestQueue(createFullStorage(createMemoryStorage()), server);
 
   await queue.enqueue(cityEdit);
 
   expect(server.commitWrites).toHaveBeenCalledWith(cityEdit.writes);
+});
+
+it('does not replay an accepted edit after the device became full', async () => {
+  const storage = createMemoryStorage();
+  await (await openTestQueue(storage, createServer(), true)).enqueue(cityEdit);
+  await (await openTestQueue(createFullStorage(storage), createServer())).flush();
+
+  const restartedQueue = await openTestQueue(storage, createServer());
+
+  expect(restartedQueue.store.getState().pendingEdits).toEqual([]);
 });

@@ -58,7 +58,11 @@ export function createEditQueue(options: EditQueueOptions): EditQueue {
 
   async function saveState({ pendingEdits, refusedEdits }: QueueState): Promise<void> {
     store.setState({ pendingEdits, refusedEdits });
-    store.setState({ isPersisted: await storage.write(QUEUE_STORAGE_KEY, { pendingEdits, refusedEdits }) });
+    const isPersisted = await storage.write(QUEUE_STORAGE_KEY, { pendingEdits, refusedEdits });
+    store.setState({ isPersisted });
+    // A restart would otherwise replay the outdated stored edits over the later ones.
+    if (!isPersisted && !isClosed && store.getState().pendingEdits.length === 0)
+      await storage.remove([QUEUE_STORAGE_KEY]);
   }
 
   function getNextEdit(): Edit | undefined {
