@@ -97,7 +97,7 @@ function parseDraftFields(draft: Draft | undefined): DraftFields {
 }
 
 /** Keeps a form's typed values across restarts, devices and refused writes. `key` is a document id. */
-export function useFormDraft(key: string): DraftWriter & { fields: DraftFields } {
+export function useFormDraft(key: string): DraftWriter & { fields: DraftFields; refusedFields?: DraftFields } {
   const account = useAccount();
   const writer = useMemo(() => createDraftWriter(account, key), [account, key]);
   useEffect(() => {
@@ -109,8 +109,8 @@ export function useFormDraft(key: string): DraftWriter & { fields: DraftFields }
   }, [writer]);
 
   const savedDraft = useDrafts().data?.find(({ id }) => id === key);
-  const refusedDraft = useEditQueueState(
-    ({ refusedEdits }) => refusedEdits.find((edit) => edit.draft?.key === key)?.draft,
+  const refusedFields = useEditQueueState(
+    ({ refusedEdits }) => refusedEdits.find((edit) => edit.draft?.key === key)?.draft?.fields,
   );
-  return { ...writer, fields: refusedDraft?.fields ?? parseDraftFields(savedDraft) };
+  return { ...writer, fields: refusedFields ?? parseDraftFields(savedDraft), refusedFields };
 }

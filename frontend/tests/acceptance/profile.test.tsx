@@ -29,6 +29,16 @@ async function fillNewRole(description: string) {
   await pressControl('switch', 'I work here now');
 }
 
+/** Saves a 50th role offline while another device adds one, so the server will refuse it. */
+async function queueRoleOverLimit(description: string) {
+  const { app, uid } = await openApp({ experience: Array(49).fill({}) }, 'profile/edit/experience');
+  await fillNewRole(description);
+  await app.goOffline();
+  await updateRecord('profiles', uid, { 'experience.last': buildExperience({ id: 'last' }) });
+  await pressButton('Save role');
+  return app;
+}
+
 describe('the wizard', () => {
   it('acceptance check 1: new account gets a blank profile', async () => {
     await renderApp({ path: 'create-account' });
@@ -189,11 +199,7 @@ describe('editing the profile', () => {
 
   it('keeps the reason and the text of a refused role across a restart', async () => {
     const description = 'Sourcing. '.repeat(150);
-    const { app, uid } = await openApp({ experience: Array(49).fill({}) }, 'profile/edit/experience');
-    await fillNewRole(description);
-    await app.goOffline();
-    await updateRecord('profiles', uid, { 'experience.last': buildExperience({ id: 'last' }) });
-    await pressButton('Save role');
+    const app = await queueRoleOverLimit(description);
     await app.goOnline();
     await screen.findByText("A change to your experience wasn't saved");
 
@@ -202,6 +208,21 @@ describe('editing the profile', () => {
     expect(await screen.findByText(/It goes over a limit/)).toBeOnTheScreen();
     await pressButton('Continue your draft');
     expect(await screen.findByDisplayValue(description)).toBeOnTheScreen();
+  });
+
+  it('keeps the text of a role that is refused while its form is open again', async () => {
+    const app = await queueRoleOverLimit('Sourcing.');
+    await waitFor(() =>
+      expect(screen.queryByDisplayValue('Sourcing.', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+    );
+    await pressButton(/Buyer/);
+    await fillFields({ 'Job title': 'Senior Buyer' });
+
+    await app.goOnline();
+
+    await screen.findAllByText("A change to your experience wasn't saved", { includeHiddenElements: true });
+    expect(await screen.findByDisplayValue('Sourcing.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Job title')).toHaveDisplayValue('Senior Buyer');
   });
 
   it('shows the saved values again when a draft is discarded', async () => {

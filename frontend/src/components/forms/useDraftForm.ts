@@ -74,6 +74,16 @@ export function useDraftForm<Values extends FieldValues, Output>({
 
   const getChangedFields = (): FieldValues => pickChangedFields(getValues(), savedValues);
 
+  // A refusal that arrives while the form is open takes its fields out of `savedValues`.
+  const showRefusedFields = useEffectEvent((refusedFields: FieldValues) => {
+    const newerFields = pickChangedFields(getChangedFields(), refusedFields);
+    showFields({ ...refusedFields, ...newerFields });
+    if (Object.keys(newerFields).length > 0) draft.saveDraft(getChangedFields());
+  });
+  useEffect(() => {
+    if (draft.refusedFields) showRefusedFields(draft.refusedFields);
+  }, [draft.refusedFields]);
+
   function updateDraft(): void {
     const changedFields = getChangedFields();
     if (Object.keys(changedFields).length > 0) {
