@@ -17,6 +17,13 @@ async function submitDeletionForm(confirmation, password, buttonName = 'Delete m
   await pressButton(buttonName);
 }
 
+async function signOutFromSettings() {
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+  await pressButton('Sign out');
+  await screen.findByText('Welcome back');
+}
+
 async function readProfile({ uid }) {
   return (await getAdminFirestore().doc(`profiles/${uid}`).get()).data();
 }
@@ -36,15 +43,29 @@ describe('sign-out', () => {
     const candidate = await createCandidate();
     const app = await renderApp({ candidate, path: 'settings' });
 
-    await pressButton('Sign out');
-    await screen.findByText('Sign out?');
-    await pressButton('Sign out');
+    await signOutFromSettings();
 
-    await screen.findByText('Welcome back');
     await waitFor(async () => {
       const entries = await app.storage.multiGet(await app.storage.getAllKeys());
       expect(JSON.stringify(entries)).not.toContain(candidate.uid);
     });
+  });
+
+  it('stays signed out when the app is killed while Auth waits on a stalled network', async () => {
+    const app = await renderApp({ candidate: await createCandidate() });
+    await screen.findByText('Matched jobs');
+    app.stallNetwork();
+    await app.restart({ path: 'settings' });
+    await signOutFromSettings();
+
+    const entriesAtKill = await app.storage.multiGet(await app.storage.getAllKeys());
+    // Unlike a killed process, this Auth instance continues, so its later writes are undone.
+    await app.goOnline();
+    await signOut(app.services.firebase.auth);
+
+    await app.restart({ prepare: () => Promise.all(entriesAtKill.map((entry) => app.storage.setItem(...entry))) });
+
+    expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
   });
 
   it('warns about a waiting change', async () => {

@@ -11,8 +11,9 @@ import { closeAccount, openAccount } from './account';
 import type { Account } from './account';
 
 const LAST_UID_KEY = 'session/lastUid';
+const PENDING_SIGN_OUT_KEY = 'session/pendingSignOut';
 
-export interface SessionState {
+interface SessionState {
   isRestoring: boolean;
   account: Account | null;
 }
@@ -62,13 +63,26 @@ export function createSession(services: Services): Session {
     await Promise.all(removals.map((removal) => removal.catch(crashReporter.reportError)));
   }
 
+  // Auth signs out only after it has restored the session. The stored key resumes a sign-out that a kill interrupts.
+  async function signOutAccount(): Promise<void> {
+    await storage.setItem(PENDING_SIGN_OUT_KEY, 'true').catch(crashReporter.reportError);
+    const { account } = store.getState();
+    if (account) await endSession(account, []);
+    store.setState({ isRestoring: false });
+    await signOut(firebase.auth);
+    await storage.removeItem(PENDING_SIGN_OUT_KEY);
+  }
+
   // Auth restores a session with a request that can take 60 s, so the last account opens before it answers.
   async function restoreLastAccount(): Promise<void> {
     const uid = await storage.getItem(LAST_UID_KEY);
     if (uid) await beginSession(uid);
+    if (await storage.getItem(PENDING_SIGN_OUT_KEY)) await signOutAccount();
   }
 
-  async function handleAuthChange(uid: string | undefined): Promise<void> {
+  async function handleAuthChange(): Promise<void> {
+    // The event's own user may have signed out while this transition waited.
+    const uid = firebase.auth.currentUser?.uid;
     const { account } = store.getState();
     if (account && account.uid === uid) return;
     // The session expired without a sign-out, so unsent edits and recordings wait for the next sign-in.
@@ -84,9 +98,7 @@ export function createSession(services: Services): Session {
       void enqueueTransition(restoreLastAccount);
       // A killed app can leave an imported or exported file behind.
       void services.documents.deleteTemporaryFiles();
-      const unsubscribe = onAuthStateChanged(firebase.auth, (user) => {
-        void enqueueTransition(() => handleAuthChange(user?.uid));
-      });
+      const unsubscribe = onAuthStateChanged(firebase.auth, () => void enqueueTransition(handleAuthChange));
       return () => {
         unsubscribe();
         void enqueueTransition(() => {
@@ -97,11 +109,6 @@ export function createSession(services: Services): Session {
       };
     },
 
-    signOut: () =>
-      enqueueTransition(async () => {
-        const { account } = store.getState();
-        if (account) await endSession(account, []);
-        await signOut(firebase.auth);
-      }),
+    signOut: () => enqueueTransition(signOutAccount),
   };
 }
