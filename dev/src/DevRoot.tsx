@@ -5,6 +5,7 @@ import { lazy, Suspense, use, type ReactElement } from 'react';
 import { devOptions } from './devOptions';
 import { loadServices } from './loadServices';
 import { DevPanel } from './panel/DevPanel';
+import './preview.css';
 
 const InterviewerPage = lazy(async () => ({
   default: (await import('./interviewer/InterviewerPage')).InterviewerPage,
