@@ -13,23 +13,10 @@ test('empty tabs', async ({ app, page }) => {
   await captureInView(getVisibleText(page, 'Feedback appears after'), 'feedback-empty');
   await app.open('/interviews/unknown');
   await captureInView(getVisibleText(page, "Couldn't find"), 'interview-missing');
-});
-
-test('records that have not loaded', async ({ app, page }) => {
-  await app.signIn(await createCandidate(), '/applications');
-  await page.getByText('No applications yet').waitFor();
-  await app.stallTraffic();
-  await page.evaluate(() => {
-    const cacheKeys = Object.keys(localStorage).filter((key) => key.endsWith('cache/applications'));
-    cacheKeys.forEach((key) => localStorage.removeItem(key));
-  });
-
-  for (const tabPath of ['applications', 'interviews', 'feedback']) {
-    await app.open(`/${tabPath}`);
-    await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-    await captureScreen(page, `${tabPath}-loading`);
-    await captureInView(getVisibleText(page, 'Retry'), `${tabPath}-error`);
-  }
+  await app.open('/applications/unknown');
+  await captureInView(getVisibleText(page, "Couldn't find"), 'application-missing');
+  await app.open('/feedback/unknown');
+  await captureInView(getVisibleText(page, "Couldn't find"), 'feedback-missing');
 });
 
 test('applications', async ({ app, page }) => {
@@ -78,6 +65,9 @@ test('interviews', async ({ app, page }) => {
   await captureInView(getVisibleText(page, 'GraphQL'), 'interview-upcoming');
   await app.open(`/interviews/${pastInterview.id}`);
   await captureInView(getVisibleText(page, 'Outcome'), 'interview-completed');
+  await app.goOffline();
+  await app.open(`/interviews/${upcomingInterview.id}`);
+  await captureInView(getVisibleText(page, 'How to prepare'), 'interview-offline');
 });
 
 test('feedback', async ({ app, page }) => {
@@ -90,6 +80,8 @@ test('feedback', async ({ app, page }) => {
   await captureInView(getVisibleText(page, 'Tidewater Labs'), 'feedback-offline');
   await pressButton(page, /^System design.*: average/);
   await captureInView(getVisibleText(page, 'What interviewers said'), 'criterion-trend');
+  await app.open(`/feedback/${feedback.id}`);
+  await captureInView(getVisibleText(page, 'From your interviewer'), 'feedback-detail-offline');
 });
 
 test('longest content', async ({ app, page }) => {

@@ -124,6 +124,15 @@ test('edit: education draft', async ({ app, page }) => {
   await captureScreen(page, 'education-sheet-draft');
 });
 
+test('edit: basics', async ({ app, page }) => {
+  await app.signIn(await createCandidate({ profile: PROFILE }), '/profile/edit/basics');
+  await captureAt(page, 'Full name', 'edit-basics');
+  await app.goOffline();
+  await page.getByLabel('Phone').fill('020');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'edit-basics-offline-error');
+});
+
 test('edit: preferences', async ({ app, page }) => {
   await app.signIn(await createCandidate({ profile: PROFILE, salary: SALARY }), '/profile/edit/preferences');
   await page.getByLabel('Expected salary').fill('92,5k');

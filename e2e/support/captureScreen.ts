@@ -1,6 +1,7 @@
-import { test, type Locator, type Page } from '@playwright/test';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 import path from 'node:path';
 import { ROOT_DIRECTORY } from '../../dev/src/processes/directories';
+import { listControlViolations } from './listControlViolations';
 import { getVisibleText } from './controls';
 
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
@@ -33,6 +34,7 @@ async function writeContactSheet(page: Page, images: Buffer[], outputPath: strin
 /**
  * Captures the page's current state in light and dark at both sizes. Writes them side by side to
  * `screenshots/<spec name>/<stateName>.png`, and singly to `variants/` beside it.
+ * Fails the test for an inaccessible control.
  */
 export async function captureScreen(page: Page, stateName: string) {
   const outputDirectory = path.join(ROOT_DIRECTORY, 'screenshots', path.basename(test.info().file, '.spec.ts'));
@@ -43,6 +45,7 @@ export async function captureScreen(page: Page, stateName: string) {
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     const fileName = `${stateName}-${viewport.width}-${colorScheme}.png`;
     images.unshift(await page.screenshot({ path: path.join(outputDirectory, 'variants', fileName) }));
+    expect.soft(await listControlViolations(page), `controls in ${fileName}`).toEqual([]);
   }
   await writeContactSheet(page, images, path.join(outputDirectory, `${stateName}.png`));
 }
