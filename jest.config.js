@@ -42,7 +42,6 @@ function defineNativeProject(platform) {
 module.exports = {
   // The emulators need the remaining cores.
   maxWorkers: '50%',
-  // Also keeps tests in a worker on 2 cores, which Jest ends although Auth leaves a 30 s timer after a failed request.
   workerIdleMemoryLimit: '1500MB',
   testTimeout: 120_000,
   projects: [

@@ -9,7 +9,7 @@ import type { AccountStorage } from './accountStorage';
 import type { DataContext } from './listeners';
 
 /** A connected network on which Firestore does not answer for this long counts as offline. */
-export const SERVER_RESPONSE_TIMEOUT_MS = 10 * SECOND_MS;
+const SERVER_RESPONSE_TIMEOUT_MS = 10 * SECOND_MS;
 
 const LAST_SYNC_KEY = 'lastSyncedAt';
 
@@ -23,6 +23,8 @@ export interface Connection {
   recordSync(): void;
   /** Reopens Firestore's streams, which skips its backoff of up to 60 s and exposes a stalled network. */
   restart(): Promise<void>;
+  /** Schedules one restart after the response timeout. The returned function and `close` cancel it. */
+  scheduleRestart(): () => void;
   close(): void;
 }
 
@@ -43,6 +45,7 @@ export function openConnection(
   }));
   let isDeviceConnected = true;
   let responseTimer: ReturnType<typeof setTimeout> | undefined;
+  let restartTimer: ReturnType<typeof setTimeout> | undefined;
 
   function startResponseTimer(): void {
     responseTimer ??= setTimeout(() => store.setState({ isOffline: true }), SERVER_RESPONSE_TIMEOUT_MS);
@@ -83,7 +86,12 @@ export function openConnection(
       void storage.write(LAST_SYNC_KEY, lastSyncedAt);
     },
     restart,
+    scheduleRestart() {
+      restartTimer = setTimeout(restart, SERVER_RESPONSE_TIMEOUT_MS);
+      return () => clearTimeout(restartTimer);
+    },
     close() {
+      clearTimeout(restartTimer);
       clearTimeout(responseTimer);
       unsubscribeFromServer();
       unsubscribeFromNetwork();

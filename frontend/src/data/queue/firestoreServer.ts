@@ -2,7 +2,6 @@ import { FirebaseError } from 'firebase/app';
 import { deleteField, doc, getDocFromServer, serverTimestamp, writeBatch } from 'firebase/firestore';
 import type { Firestore, WriteBatch } from 'firebase/firestore';
 import type { FirebaseClients } from '../../services/core/types';
-import { SERVER_RESPONSE_TIMEOUT_MS } from '../core/connection';
 import type { Connection } from '../core/connection';
 import type { DocumentWrite } from './edit';
 import type { DocumentServer } from './sendEdit';
@@ -52,14 +51,14 @@ export function createFirestoreServer(
     async commitWrites(writes) {
       await requireSession();
       // Firestore keeps resending a pending write by itself, so a stall needs a new stream, not a second write.
-      const stallTimer = setTimeout(connection.restart, SERVER_RESPONSE_TIMEOUT_MS);
+      const cancelRestart = connection.scheduleRestart();
       try {
         await buildBatch(firestore, writes).commit();
         return 'accepted';
       } catch (error) {
         return rethrowUnlessRefusal(error);
       } finally {
-        clearTimeout(stallTimer);
+        cancelRestart();
       }
     },
 
