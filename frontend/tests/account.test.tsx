@@ -163,8 +163,11 @@ describe('account deletion', () => {
 
   it('signs out when another device has deleted the account', async () => {
     const candidate = await createCandidate();
-    await renderApp({ candidate });
-    await screen.findByText('Matched jobs');
+    const app = await renderApp({ candidate });
+    // The emulator can lose a change that is written while the listener for it starts.
+    await waitFor(async () =>
+      expect(await app.storage.getAllKeys()).toContain(`account/${candidate.uid}/cache/accountDeletion`),
+    );
 
     await writeRecord('accountDeletions', { id: candidate.uid, expiresAt: Date.now() });
     await getAdminAuth().deleteUser(candidate.uid);
