@@ -175,6 +175,16 @@ describe('account deletion', () => {
     expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
   });
 
+  it('reports a wrong password when finishing an interrupted deletion', async () => {
+    const candidate = await createCandidate();
+    await writeRecord('accountDeletions', { id: candidate.uid, expiresAt: null });
+    await renderApp({ candidate });
+
+    await submitDeletionForm('DELETE', 'wrong-password', 'Finish deleting');
+
+    expect(await screen.findByText("That password isn't right")).toBeOnTheScreen();
+  });
+
   it('finishes an interrupted deletion after sign-in', async () => {
     const candidate = await createCandidate();
     await writeRecord('accountDeletions', { id: candidate.uid, expiresAt: null });

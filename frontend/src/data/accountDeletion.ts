@@ -24,10 +24,9 @@ export function hasDeletionMarker({ cache }: Account): boolean {
   return Boolean(cache.queryClient.getQueryData([deletionMarkerResource.key]));
 }
 
-export function useAccountDeletionState(): 'none' | 'running' | 'interrupted' {
+export function useHasDeletionStarted(): boolean {
   const { firebase } = useServices();
   const marker = useResource(deletionMarkerResource).data;
-  const isRunningHere = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
   const isDataDeleted = Boolean(marker?.expiresAt);
 
   // Reloading a deleted user rejects and ends the session, which removes the account's data from a second device.
@@ -40,8 +39,12 @@ export function useAccountDeletionState(): 'none' | 'running' | 'interrupted' {
     return () => clearTimeout(timeoutId);
   }, [firebase, isDataDeleted]);
 
-  if (!marker) return 'none';
-  return isRunningHere ? 'running' : 'interrupted';
+  return Boolean(marker);
+}
+
+/** Also true when the screen that requested the deletion has unmounted. */
+export function useIsDeletionRunning(): boolean {
+  return useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
 }
 
 async function confirmPassword({ currentUser }: Auth, password: string): Promise<void> {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { IntroVideoProvider } from '../components/introVideo/IntroVideoProvider';
-import { useAccountDeletionState } from '../data/accountDeletion';
+import { useHasDeletionStarted } from '../data/accountDeletion';
 import { useProfile } from '../data/profile';
 import { useQueryLifecycle } from '../data/session/useQueryLifecycle';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
@@ -11,11 +11,10 @@ import { AccountNavigator } from './AccountNavigator';
 /** Chooses the signed-in flow. The wizard opens only on a known profile state, never on a failed read. */
 export function AccountGate(): ReactElement {
   useQueryLifecycle();
-  const deletionState = useAccountDeletionState();
+  const hasDeletionStarted = useHasDeletionStarted();
   const { data: profile, isError, refetch } = useProfile();
 
-  if (deletionState === 'running') return <LaunchScreen message="Deleting your account…" />;
-  if (deletionState === 'interrupted') return <FinishDeletionScreen />;
+  if (hasDeletionStarted) return <FinishDeletionScreen />;
   if (profile !== undefined) {
     return (
       <IntroVideoProvider>

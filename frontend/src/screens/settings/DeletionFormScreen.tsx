@@ -11,9 +11,10 @@ import { playErrorHaptic } from '../../components/ui/haptics';
 import { Screen } from '../../components/ui/Screen';
 import type { ScreenHeaderProps } from '../../components/ui/screen/ScreenHeader';
 import { useToast } from '../../components/ui/ToastProvider';
-import { useDeleteAccount } from '../../data/accountDeletion';
+import { useDeleteAccount, useIsDeletionRunning } from '../../data/accountDeletion';
 import { useIsOffline } from '../../data/core/useConnection';
 import { getAuthFailure } from '../../data/session/auth';
+import { LaunchScreen } from '../launch/LaunchScreen';
 
 const deletionFormSchema = z.object({
   confirmation: z.string().refine((text) => text.trim() === 'DELETE', 'Type DELETE in capital letters'),
@@ -29,12 +30,15 @@ interface DeletionFormScreenProps extends Pick<ScreenHeaderProps, 'title' | 'onB
 export function DeletionFormScreen({ submitLabel, children, ...headerProps }: DeletionFormScreenProps): ReactElement {
   const { showToast } = useToast();
   const isOffline = useIsOffline();
+  const isDeletionRunning = useIsDeletionRunning();
   const deletion = useDeleteAccount(() => showToast({ message: 'Your account was deleted' }));
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(deletionFormSchema),
     defaultValues: { confirmation: '', password: '' },
     mode: 'onTouched',
   });
+
+  if (isDeletionRunning) return <LaunchScreen message="Deleting your account…" />;
 
   function showFailure(error: Error): void {
     playErrorHaptic();
@@ -52,13 +56,7 @@ export function DeletionFormScreen({ submitLabel, children, ...headerProps }: De
     <>
       {isOffline && <Banner tone="warning" message="Deleting your account needs a connection." />}
       {failureMessage && !isOffline ? <Banner tone="danger" message={failureMessage} /> : null}
-      <Button
-        label={submitLabel}
-        variant="danger"
-        disabled={isOffline}
-        isLoading={deletion.isPending}
-        onPress={submitForm}
-      />
+      <Button label={submitLabel} variant="danger" disabled={isOffline} onPress={submitForm} />
     </>
   );
 
