@@ -1,14 +1,16 @@
+import { splitIntoChunks } from '@rolelight/domain';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { endInterview } from '../interviews/endInterview';
 import { processConcurrently } from '../shared/processConcurrently';
+import { queryByValues } from '../shared/queryByValues';
 import { redactPersonalData, type PersonalData } from './redaction/redactPersonalData';
 
+const INTERVIEW_BATCH_SIZE = 10;
+
+const getId = ({ id }: QueryDocumentSnapshot): string => id;
+
 // One batch, because a retry finds the feedback only through the `profileId` that this clears.
-async function anonymizeInterview(
-  firestore: Firestore,
-  interviewId: string,
-  personalData: PersonalData,
-): Promise<void> {
+async function anonymizeBatch(firestore: Firestore, interviewIds: string[], personalData: PersonalData): Promise<void> {
   const batch = firestore.batch();
 
   function redactField(snapshot: QueryDocumentSnapshot, fieldName: string): void {
@@ -18,17 +20,13 @@ async function anonymizeInterview(
     batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime });
   }
 
-  const feedback = await firestore.collection('feedback').where('interviewId', '==', interviewId).get();
-  for (const feedbackSnapshot of feedback.docs) {
-    redactField(feedbackSnapshot, 'comments');
-    const scores = await firestore.collection('criterionScores').where('feedbackId', '==', feedbackSnapshot.id).get();
-    for (const scoreSnapshot of scores.docs) redactField(scoreSnapshot, 'note');
+  const feedbackList = await queryByValues(firestore.collection('feedback'), 'interviewId', interviewIds);
+  const scores = await queryByValues(firestore.collection('criterionScores'), 'feedbackId', feedbackList.map(getId));
+  for (const feedback of feedbackList) redactField(feedback, 'comments');
+  for (const score of scores) redactField(score, 'note');
+  for (const id of interviewIds) {
+    batch.update(firestore.collection('interviews').doc(id), { profileId: null, applicationId: null, slotId: null });
   }
-  batch.update(firestore.collection('interviews').doc(interviewId), {
-    profileId: null,
-    applicationId: null,
-    slotId: null,
-  });
   await batch.commit();
 }
 
@@ -40,8 +38,8 @@ export async function anonymizeInterviews(
   now: number,
 ): Promise<void> {
   const interviews = await firestore.collection('interviews').where('profileId', '==', uid).select().get();
-  await processConcurrently(interviews.docs, async ({ id }) => {
-    await endInterview(firestore, id, 'cancelled', now);
-    await anonymizeInterview(firestore, id, personalData);
+  await processConcurrently(splitIntoChunks(interviews.docs.map(getId), INTERVIEW_BATCH_SIZE), async (interviewIds) => {
+    await processConcurrently(interviewIds, (id) => endInterview(firestore, id, 'cancelled', now));
+    await anonymizeBatch(firestore, interviewIds, personalData);
   });
 }

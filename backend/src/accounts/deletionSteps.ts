@@ -1,12 +1,11 @@
 import { DELETION_MARKER_TTL_MS, splitIntoChunks } from '@rolelight/domain';
 import type { Auth } from 'firebase-admin/auth';
-import { Timestamp, type Firestore, type Query } from 'firebase-admin/firestore';
+import { Timestamp, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { deleteAccountMedia } from '../media/deleteAccountMedia';
 import { ignoreErrorCode } from '../shared/ignoreErrorCode';
-import { processConcurrently } from '../shared/processConcurrently';
+import { queryByValues } from '../shared/queryByValues';
 import { anonymizeInterviews } from './anonymizeInterviews';
 
-const IN_FILTER_MAX_VALUES = 30;
 const DELETE_BATCH_SIZE = 400;
 // A call repeated after a lost response finds the Auth user already deleted.
 const USER_NOT_FOUND_CODE = 'auth/user-not-found';
@@ -18,10 +17,9 @@ export interface DeletionContext {
   now: number;
 }
 
-async function deleteQueryResults(query: Query): Promise<void> {
-  const { docs } = await query.select().get();
-  for (const chunk of splitIntoChunks(docs, DELETE_BATCH_SIZE)) {
-    const batch = query.firestore.batch();
+async function deleteDocuments(firestore: Firestore, snapshots: QueryDocumentSnapshot[]): Promise<void> {
+  for (const chunk of splitIntoChunks(snapshots, DELETE_BATCH_SIZE)) {
+    const batch = firestore.batch();
     for (const { ref } of chunk) batch.delete(ref);
     await batch.commit();
   }
@@ -33,12 +31,11 @@ async function writeDeletionMarker({ firestore, uid }: DeletionContext): Promise
 
 // Slots go first, because a retry finds them only through their applications.
 async function deleteApplications({ firestore, uid }: DeletionContext): Promise<void> {
-  const applicationQuery = firestore.collection('applications').where('profileId', '==', uid);
-  const applicationIds = (await applicationQuery.select().get()).docs.map(({ id }) => id);
-  await processConcurrently(splitIntoChunks(applicationIds, IN_FILTER_MAX_VALUES), (chunk) =>
-    deleteQueryResults(firestore.collection('slots').where('applicationId', 'in', chunk)),
-  );
-  await deleteQueryResults(applicationQuery);
+  const applications = await firestore.collection('applications').where('profileId', '==', uid).select().get();
+  const applicationIds = applications.docs.map(({ id }) => id);
+  const slots = await queryByValues(firestore.collection('slots').select(), 'applicationId', applicationIds);
+  await deleteDocuments(firestore, slots);
+  await deleteDocuments(firestore, applications.docs);
 }
 
 async function anonymizeRetainedRecords({ firestore, auth, uid, now }: DeletionContext): Promise<void> {
@@ -60,7 +57,8 @@ async function deleteProfile({ firestore, uid }: DeletionContext): Promise<void>
 
 async function deleteIntroVideos({ firestore, uid }: DeletionContext): Promise<void> {
   await deleteAccountMedia(uid);
-  await deleteQueryResults(firestore.collection('introVideos').where('profileId', '==', uid));
+  const videos = await firestore.collection('introVideos').where('profileId', '==', uid).select().get();
+  await deleteDocuments(firestore, videos.docs);
 }
 
 async function scheduleMarkerExpiry({ firestore, uid, now }: DeletionContext): Promise<void> {
