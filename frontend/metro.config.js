@@ -1,11 +1,18 @@
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
-// Expo's default configuration, plus the debug ids that match a crash report to its source map.
-const config = getSentryExpoConfig(__dirname);
+const METRO_NON_INLINED_MODULES = ['react', 'react/jsx-dev-runtime', 'react/jsx-runtime', 'react-native'];
 
-// Evaluates each module on first use, so that launch does not pay for screens and parsers that are not open.
+// Expo's default configuration, plus the debug ids that match a crash report to its source map.
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: {
+    experimentalImportSupport: true,
+    // Evaluates each module on first use, so that launch does not pay for screens and parsers that are not open.
+    inlineRequires: true,
+    // Metro resolves one inlined import of @sentry/core to its CommonJS build, which would bundle the package twice.
+    nonInlinedRequires: [...METRO_NON_INLINED_MODULES, '@sentry/core'],
+  },
 });
 
 module.exports = config;
