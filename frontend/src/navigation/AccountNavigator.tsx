@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { AccountSync } from '../components/sync/AccountSync';
+import { Deferred } from '../components/ui/Deferred';
 import { ApplicationDetailScreen } from '../screens/applications/ApplicationDetailScreen';
 import { CriterionTrendScreen } from '../screens/feedback/CriterionTrendScreen';
 import { FeedbackDetailScreen } from '../screens/feedback/FeedbackDetailScreen';
@@ -61,7 +62,9 @@ export const AccountNavigator = memo(function AccountNavigator({
         <RootStack.Screen name="DataPolicy" getComponent={() => DataPolicyScreen} />
         <RootStack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
       </RootStack.Navigator>
-      <AccountSync />
+      <Deferred>
+        <AccountSync />
+      </Deferred>
     </NavigationContainer>
   );
 });

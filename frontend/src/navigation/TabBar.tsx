@@ -1,17 +1,21 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useTabBadges } from '../components/interviews/useTabBadges';
 import { TAB_LIST_PROPS } from '../components/ui/tabListProps';
 import { borderWidths, createThemedStyles, spacing } from '../theme';
 import { TabBarItem } from './TabBarItem';
 import type { TabParamList } from './types';
 
 /** Pass it as `tabBar={(props) => <TabBar {...props} />}`. */
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  // Read here and not as screen options, so that a change does not re-render the navigator.
+  const badges = useTabBadges();
   return (
     <View {...TAB_LIST_PROPS} style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
+        const name = route.name as keyof TabParamList;
         const isSelected = index === state.index;
 
         function selectTab(): void {
@@ -20,13 +24,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         }
 
         return (
-          <TabBarItem
-            key={route.key}
-            name={route.name as keyof TabParamList}
-            badge={descriptors[route.key]?.options.tabBarBadge}
-            isSelected={isSelected}
-            onPress={selectTab}
-          />
+          <TabBarItem key={route.key} name={name} badge={badges[name]} isSelected={isSelected} onPress={selectTab} />
         );
       })}
     </View>

@@ -19,7 +19,7 @@ const ICONS_BY_TAB = {
 
 interface TabBarItemProps {
   name: keyof TabParamList;
-  badge: number | string | undefined;
+  badge: number | undefined;
   isSelected: boolean;
   onPress: () => void;
 }

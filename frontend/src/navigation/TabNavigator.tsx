@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useTabBadges } from '../components/interviews/useTabBadges';
 import { NotificationCoordinator } from '../components/notifications/NotificationCoordinator';
+import { Deferred } from '../components/ui/Deferred';
 import { useRestoreRoomRoute } from '../data/room/interruptedRoute';
 import { ApplicationsScreen } from '../screens/applications/ApplicationsScreen';
 import { FeedbackSummaryScreen } from '../screens/feedback/FeedbackSummaryScreen';
@@ -16,25 +16,18 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   useRestoreRoomRoute();
-  const badges = useTabBadges();
   return (
     <>
       <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
         <Tabs.Screen name="Home" component={HomeScreen} />
-        <Tabs.Screen
-          name="Applications"
-          getComponent={() => ApplicationsScreen}
-          options={{ tabBarBadge: badges.Applications }}
-        />
-        <Tabs.Screen
-          name="Interviews"
-          getComponent={() => InterviewsScreen}
-          options={{ tabBarBadge: badges.Interviews }}
-        />
+        <Tabs.Screen name="Applications" getComponent={() => ApplicationsScreen} />
+        <Tabs.Screen name="Interviews" getComponent={() => InterviewsScreen} />
         <Tabs.Screen name="Feedback" getComponent={() => FeedbackSummaryScreen} />
         <Tabs.Screen name="Profile" getComponent={() => ProfileScreen} />
       </Tabs.Navigator>
-      <NotificationCoordinator />
+      <Deferred>
+        <NotificationCoordinator />
+      </Deferred>
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@rolelight/domain';
 import type { Catalogue } from '@rolelight/domain';
 import { useQuery } from '@tanstack/react-query';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/ServicesContext';
 import type { CoreServices } from '../../services/core/types';
@@ -10,7 +10,7 @@ import { OfflineError } from '../core/connection';
 import type { Connection } from '../core/connection';
 import type { Account } from '../session/account';
 import { createJobIndexServer } from './jobIndexServer';
-import { readStoredJobIndex, storeJobIndex } from './jobIndexStorage';
+import { storeJobIndex } from './jobIndexStorage';
 import { getCatalogue, syncJobIndex } from './jobIndexSync';
 import type { JobIndex, JobIndexServer } from './jobIndexSync';
 
@@ -30,14 +30,13 @@ function syncWhileOnline(connection: Connection, server: JobIndexServer, localIn
   });
 }
 
-/** Publishes the stored index before it uses the network, so that the first card never waits for a download. */
-async function loadJobIndex(services: CoreServices, { cache, connection }: Account): Promise<JobIndex> {
-  let localIndex = cache.queryClient.getQueryData<JobIndex>(QUERY_KEY);
-  if (!localIndex) {
-    localIndex = await readStoredJobIndex(services);
-    if (localIndex.length > 0) cache.queryClient.setQueryData(QUERY_KEY, localIndex, { updatedAt: 0 });
-  }
+/** Makes `storedIndex` available to the first render, as stale data. */
+export function restoreJobIndex(queryClient: QueryClient, storedIndex: JobIndex): void {
+  if (storedIndex.length > 0) queryClient.setQueryData(QUERY_KEY, storedIndex, { updatedAt: 0 });
+}
 
+async function loadJobIndex(services: CoreServices, { cache, connection }: Account): Promise<JobIndex> {
+  const localIndex = cache.queryClient.getQueryData<JobIndex>(QUERY_KEY) ?? [];
   const server = createJobIndexServer(services.firebase.firestore, services.crashReporter);
   const index = await syncWhileOnline(connection, server, localIndex);
   void storeJobIndex(services, index, localIndex);
@@ -51,7 +50,7 @@ async function loadJobIndex(services: CoreServices, { cache, connection }: Accou
 export function useCatalogue(): UseQueryResult<Catalogue> {
   const services = useServices();
   const account = useAccount();
-  const query = useQuery({
+  return useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => loadJobIndex(services, account),
     select: getCatalogue,
@@ -61,21 +60,11 @@ export function useCatalogue(): UseQueryResult<Catalogue> {
     structuralSharing: false,
     // Restarting the connection rejects the reads that are in flight.
     retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && !(error instanceof OfflineError),
-    // List rows call this hook, and a row must not cause a request.
-    refetchOnMount: false,
+    // Only the first mount causes a request, because list rows call this hook too.
+    refetchOnMount: ({ state }) => state.dataUpdatedAt === 0 && state.errorUpdatedAt === 0,
     retryOnMount: false,
+    refetchOnReconnect: 'always',
   });
-
-  // A stalled network recovers without the NetInfo event on which TanStack Query refetches.
-  const { refetch } = query;
-  useEffect(
-    () =>
-      account.connection.store.subscribe((state, previousState) => {
-        if (previousState.isOffline && !state.isOffline) void refetch({ cancelRefetch: false });
-      }),
-    [account, refetch],
-  );
-  return query;
 }
 
 export function useRefreshStaleCatalogue(): () => void {
