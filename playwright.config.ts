@@ -42,7 +42,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testIgnore: 'screenshots/**' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { contextOptions: { reducedMotion: 'reduce' } } },
-    { name: 'bench', testDir: 'bench', testMatch: '*.spec.ts' },
   ],
   webServer: runningPreviewUrl
     ? undefined
