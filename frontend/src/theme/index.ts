@@ -1,5 +1,6 @@
 export * from './colors';
 export * from './metrics';
 export * from './typography';
+export * from './useIsTextLarge';
 export * from './useNavigationTheme';
 export * from './useTheme';

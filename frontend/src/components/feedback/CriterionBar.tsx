@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { formatAverage, formatSampleCount } from '../../formatting/feedback';
-import { spacing, useTheme } from '../../theme';
+import { spacing, useIsTextLarge, useTheme } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
@@ -22,6 +22,7 @@ export function CriterionBar({
 }): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { category, criterion, averageScore } = summary;
   const average = formatAverage(averageScore);
   const sampleCount = formatSampleCount(summary);
@@ -32,15 +33,15 @@ export function CriterionBar({
       style={styles.target}
     >
       <Stack gap="xs">
-        <Row gap="xs">
-          <Stack flex={1}>
-            <Text variant="bodyMedium">
-              {criterion}
-              <Text variant="caption" color="textMuted">{` · ${sampleCount}`}</Text>
-            </Text>
-          </Stack>
-          <Text variant="bodyStrong">{average}</Text>
-          <Icon name="chevron-forward" size="sm" color="textMuted" />
+        <Row gap="xs" wrap={isTextLarge}>
+          <Text variant="bodyMedium">
+            {criterion}
+            <Text variant="caption" color="textMuted">{` · ${sampleCount}`}</Text>
+          </Text>
+          <Row gap="xs" style={styles.average}>
+            <Text variant="bodyStrong">{average}</Text>
+            <Icon name="chevron-forward" size="sm" color="textMuted" />
+          </Row>
         </Row>
         <Svg width="100%" height={BAR_HEIGHT}>
           <Rect width="100%" height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={colors.accentFill} />
@@ -56,4 +57,7 @@ export function CriterionBar({
   );
 }
 
-const styles = StyleSheet.create({ target: { justifyContent: 'center', paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({
+  average: { marginLeft: 'auto' },
+  target: { justifyContent: 'center', paddingVertical: spacing.xs },
+});

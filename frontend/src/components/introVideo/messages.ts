@@ -12,11 +12,11 @@ export const TEXT_BY_CAPTURE_PROBLEM: Record<CaptureProblem, { title?: string; m
   unreadable: { title: "Couldn't read that video", message: 'Choose another one or record it again.' },
   'camera-denied': {
     title: 'Camera access is off',
-    message: 'Allow it in settings to record, or choose a video you already have.',
+    message: 'Allow it in Settings to record, or choose a video you already have.',
   },
   'microphone-denied': {
     title: 'Microphone access is off',
-    message: 'Allow it in settings so that your video has sound.',
+    message: 'Allow it in Settings so that your video has sound.',
   },
 };
 

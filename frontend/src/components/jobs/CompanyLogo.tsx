@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useCatalogue } from '../../data/jobs/catalogue';
-import { brandColors, radius } from '../../theme';
+import { brandColors, radius, useIsTextLarge } from '../../theme';
 import { Monogram } from '../ui/Monogram';
 
 interface CompanyLogoProps {
@@ -11,9 +11,11 @@ interface CompanyLogoProps {
 }
 
 /** The monogram stays visible until the logo has loaded, which offline may be never. */
-export function CompanyLogo({ companyId, name }: CompanyLogoProps): ReactElement {
+export function CompanyLogo({ companyId, name }: CompanyLogoProps): ReactElement | null {
   const logoUrl = useCatalogue().data?.companiesById.get(companyId)?.logoUrl;
   const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
+  if (useIsTextLarge()) return null;
+
   return (
     <View>
       <Monogram name={name} />

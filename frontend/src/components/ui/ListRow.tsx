@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { sizes } from '../../theme';
+import { sizes, useIsTextLarge } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Row } from './Row';
@@ -34,12 +34,12 @@ export function ListRow({
   isDestructive = false,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const row = (
     <Row gap="md" style={styles.row}>
-      {icon && <IconBadge icon={icon} tone={isDestructive ? 'danger' : 'accent'} />}
+      {icon && !isTextLarge && <IconBadge icon={icon} tone={isDestructive ? 'danger' : 'accent'} />}
       {leading}
-      <RowText title={title} subtitle={subtitle} titleColor={isDestructive ? 'danger' : 'text'} />
-      {trailing}
+      <RowText title={title} subtitle={subtitle} titleColor={isDestructive ? 'danger' : 'text'} trailing={trailing} />
       {onPress && accessoryIcon && <Icon name={accessoryIcon} color="textMuted" />}
     </Row>
   );

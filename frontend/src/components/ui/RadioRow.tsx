@@ -41,8 +41,7 @@ export function RadioRow({
       {...touchableProps}
     >
       <Icon name={selected ? icons.selected : icons.unselected} size="lg" color={selected ? 'progress' : 'textMuted'} />
-      <RowText title={title} subtitle={subtitle} titleColor={disabled ? 'textMuted' : 'text'} />
-      {trailing}
+      <RowText title={title} subtitle={subtitle} titleColor={disabled ? 'textMuted' : 'text'} trailing={trailing} />
     </Touchable>
   );
 }

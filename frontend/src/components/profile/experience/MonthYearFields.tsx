@@ -4,6 +4,8 @@ import { useImperativeHandle, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useIsTextLarge } from '../../../theme';
 import { FormYearField } from '../../forms/FormYearField';
 import { Row } from '../../ui/Row';
 import { SelectField } from '../../ui/SelectField';
@@ -18,6 +20,7 @@ interface MonthYearFieldsProps {
 }
 
 export function MonthYearFields({ control, boundary }: MonthYearFieldsProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { field, fieldState } = useController({ control, name: `${boundary}Month` });
   const { value: month, onChange, ref: registerControl } = field;
@@ -32,8 +35,8 @@ export function MonthYearFields({ control, boundary }: MonthYearFieldsProps): Re
   }
 
   return (
-    <Row gap="md" align="flex-start">
-      <Stack flex={1} gap="none">
+    <Row gap="md" align="flex-start" wrap={isTextLarge}>
+      <Stack flex={1} gap="none" style={isTextLarge && styles.fullWidth}>
         <SelectField
           label={monthLabel}
           valueText={MONTH_NAMES[Number(month) - 1] ?? ''}
@@ -52,3 +55,5 @@ export function MonthYearFields({ control, boundary }: MonthYearFieldsProps): Re
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { minWidth: '100%' } });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { borderWidths, createThemedStyles, spacing } from '../../../theme';
+import { borderWidths, createThemedStyles, maxFontScales, spacing } from '../../../theme';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
@@ -50,7 +50,13 @@ export function ScreenHeader({
           )}
           {headerLeft}
           <Stack flex={1} gap="xxs" style={onBack && styles.compactTitles}>
-            <Text role="heading" variant={onBack ? 'cardTitle' : largeTitleVariant} color="onHeader" numberOfLines={2}>
+            <Text
+              role="heading"
+              variant={onBack ? 'cardTitle' : largeTitleVariant}
+              color="onHeader"
+              numberOfLines={2}
+              maxFontSizeMultiplier={maxFontScales.title}
+            >
               {title}
             </Text>
             {subtitle ? (
