@@ -5,6 +5,7 @@ import { monitorConnectionQuality } from './monitorConnectionQuality';
 import type { RoomChannel } from './RoomChannel';
 import { runCleanups } from './runCleanups';
 import type { CallPlatform, Peer } from './types';
+import { watchAdmission } from './watchAdmission';
 
 export interface SessionSnapshot {
   isSignallingConnected: boolean;
@@ -33,10 +34,10 @@ export class CallSession {
 
   constructor(private readonly options: CallSessionOptions) {
     this.cleanups = [
-      options.channel.subscribeToParticipants({
+      watchAdmission(options.channel, options.token, {
         onParticipants: (records) => this.handleParticipants(records),
         onOffline: () => this.handleOffline(),
-        onAccessDenied: () => options.onAccessEnded('closed'),
+        onAccessEnded: options.onAccessEnded,
       }),
       monitorConnectionQuality(() => [...this.peersBySessionId.values()], options.onQualitySample),
     ];
@@ -56,9 +57,6 @@ export class CallSession {
   }
 
   private handleParticipants(records: RoomParticipant[]): void {
-    const { token, onAccessEnded } = this.options;
-    const localRecord = records.find(({ id }) => id === token.uid);
-    if (localRecord?.sessionId !== token.sessionId) return onAccessEnded(localRecord ? 'replaced' : 'closed');
     this.records = records;
     this.isSignallingConnected = true;
     this.closeDepartedPeers();
