@@ -16,7 +16,6 @@ interface CallFixtures {
 
 export const test = base.extend<CallFixtures>({
   turnServer: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
     async ({}, provideFixture, testInfo) => {
       const turnServer = new TurnServer(testInfo.outputPath());
       await turnServer.start();
