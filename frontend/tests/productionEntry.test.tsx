@@ -31,6 +31,9 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 // jest-expo lacks the native VideoPlayer class, which this package extends on import.
 jest.mock('expo-video', () => ({}));
+// It also lacks these two native modules of Android.
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 
 function runEntry(settings) {
   mockExpoConfig.extra.settings = settings;
