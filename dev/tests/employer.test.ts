@@ -1,8 +1,9 @@
-import { applicationSchema, slotSchema, type ApplicationStatus } from '@rolelight/domain';
+import { applicationSchema, slotSchema } from '@rolelight/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { runApplicationCommand } from '../src/employer/applicationCommands';
 import { findApplication } from '../src/employer/applicationState';
 import {
+  createApplicant,
   createApplication,
   createCandidate,
   createInterview,
@@ -14,17 +15,13 @@ import {
 
 afterAll(() => getAdminFirestore().terminate());
 
-async function createApplicationWithStatus(status: ApplicationStatus) {
-  return createApplication(await createCandidate(), await createJob(), { status });
-}
-
 async function findDocument(collectionName: string, fieldName: string, value: string) {
   const [document] = (await getAdminFirestore().collection(collectionName).where(fieldName, '==', value).get()).docs;
   return { ...document?.data(), id: document?.id };
 }
 
 it('shortlists the application that a job id identifies', async () => {
-  const { id, jobId } = await createApplicationWithStatus('interested');
+  const { id, jobId } = (await createApplicant('interested')).application;
 
   await runApplicationCommand('shortlist', jobId);
 
@@ -32,7 +29,7 @@ it('shortlists the application that a job id identifies', async () => {
 });
 
 it('names the available commands when a command does not apply', async () => {
-  const { id } = await createApplicationWithStatus('interested');
+  const { id } = (await createApplicant('interested')).application;
 
   await expect(runApplicationCommand('offer', id)).rejects.toThrow('available commands: shortlist, reject');
 });
@@ -46,7 +43,7 @@ it('rejects an id fragment that matches two applications', async () => {
 });
 
 it("writes a slot with exactly the data contract's fields", async () => {
-  const { id } = await createApplicationWithStatus('shortlisted');
+  const { id } = (await createApplicant('shortlisted')).application;
 
   await runApplicationCommand('propose-slots', id, { timeSpans: [{ startAt: 1_805_205_600_000, durationMin: 60 }] });
 
@@ -60,7 +57,7 @@ it("writes a slot with exactly the data contract's fields", async () => {
 });
 
 it("writes feedback with exactly the data contract's fields", async () => {
-  const application = await createApplicationWithStatus('interviewed');
+  const { application } = await createApplicant('interviewed');
   const interview = await createInterview(application, { status: 'completed' });
 
   await runApplicationCommand('publish-feedback', application.id);
@@ -75,7 +72,7 @@ it("writes feedback with exactly the data contract's fields", async () => {
 });
 
 it("cancels the pending interview's slot and not that of an earlier round", async () => {
-  const application = await createApplicationWithStatus('interview_scheduled');
+  const { application } = await createApplicant('interview_scheduled');
   await createInterview(application, { status: 'completed' });
   const { slotId } = await createInterview(application);
 

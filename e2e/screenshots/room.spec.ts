@@ -2,10 +2,10 @@ import { getParticipantsPath, MINUTE_MS } from '@rolelight/domain';
 import { cancelSlot, createCandidate, createJoinableInterview, updateRecord } from '../../dev/src/fixtures';
 import type { FakeCall } from '../../dev/src/services/room/fake/createFakeRoomServices';
 import { joinAsInterviewer, leaveAsInterviewer } from '../../dev/src/services/room/interviewerStandIn';
-import { getRoomPath } from '../room/roomSteps';
 import { captureWhenVisible } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import type { PreviewApp } from '../support/PreviewApp';
+import { getRoomPath } from '../support/room/getRoomPath';
 import { test } from '../support/test';
 
 declare const fakeCall: FakeCall;

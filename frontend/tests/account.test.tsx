@@ -1,4 +1,3 @@
-import { getAdminAuth } from '@rolelight/backend/src/shared/firebase';
 import {
   createApplication,
   createCandidate,
@@ -9,6 +8,7 @@ import {
 } from '@rolelight/dev/src/fixtures';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
+import { deleteAccountElsewhere } from './support/deleteAccountElsewhere';
 import { renderApp } from './support/renderApp';
 import { fillFields, pressButton } from './support/userActions';
 
@@ -164,13 +164,8 @@ describe('account deletion', () => {
   it('signs out when another device has deleted the account', async () => {
     const candidate = await createCandidate();
     const app = await renderApp({ candidate });
-    // The emulator can lose a change that is written while the listener for it starts.
-    await waitFor(async () =>
-      expect(await app.storage.getAllKeys()).toContain(`account/${candidate.uid}/cache/accountDeletion`),
-    );
 
-    await writeRecord('accountDeletions', { id: candidate.uid, expiresAt: Date.now() });
-    await getAdminAuth().deleteUser(candidate.uid);
+    await deleteAccountElsewhere(app, candidate);
 
     expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../common';
 
-export const CONNECT_TIMEOUT_MS = 30 * SECOND_MS;
+const CONNECT_TIMEOUT_MS = 30 * SECOND_MS;
 export const RECONNECT_TIMEOUT_MS = 60 * SECOND_MS;
 
 /** `unresponsive` is a participant who is recorded as present but sends nothing, for example after a crash. */

@@ -1,13 +1,7 @@
-import {
-  createCandidate,
-  getAdminAuth,
-  getAdminFirestore,
-  queryRecords,
-  readRecord,
-  writeRecord,
-} from '@rolelight/dev/src/fixtures';
+import { createCandidate, getAdminFirestore, queryRecords, readRecord } from '@rolelight/dev/src/fixtures';
 import { introVideoSchema, profileSchema } from '@rolelight/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { deleteAccountElsewhere } from '../support/deleteAccountElsewhere';
 import { renderApp, type TestApp } from '../support/renderApp';
 import { fillFields, pressButton } from '../support/userActions';
 
@@ -139,8 +133,7 @@ describe('an unsent recording', () => {
   it('is removed when another device deletes the account', async () => {
     const { candidate, app } = await recordClip();
 
-    await writeRecord('accountDeletions', { id: candidate.uid, expiresAt: Date.now() });
-    await getAdminAuth().deleteUser(candidate.uid);
+    await deleteAccountElsewhere(app, candidate);
 
     await waitFor(() => expect(app.services.videoControls.countLocalFiles()).toBe(0));
   });

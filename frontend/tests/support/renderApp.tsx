@@ -30,7 +30,6 @@ interface LaunchOptions {
 export class TestApp {
   readonly storage = createMemoryStorage();
   readonly clock = createTestClock();
-  readonly reportedErrors: unknown[] = [];
   services: TestServices;
   // Auth stores its session under the Firebase app's name.
   private readonly appName = randomUUID();
@@ -83,7 +82,7 @@ export class TestApp {
       firebase: connectToEmulators({ host: LOOPBACK_HOST, ports: network.ports, persistence, appName }),
       storage,
       networkMonitor: network.monitor,
-      crashReporter: { reportError: (error) => void this.reportedErrors.push(error) },
+      crashReporter: { reportError: jest.fn() },
       getCurrentTime: clock.getCurrentTime,
     });
   }

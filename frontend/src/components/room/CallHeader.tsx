@@ -10,7 +10,7 @@ import { Text } from '../ui/Text';
 
 function ElapsedTime({ connectedAt }: { connectedAt: number }): ReactElement {
   const { getCurrentTime } = useServices();
-  const duration = useTickingValue(() => formatDuration(Math.max(getCurrentTime() - connectedAt, 0)));
+  const duration = useTickingValue(() => formatDuration(getCurrentTime() - connectedAt));
   return (
     <View accessible role="timer" aria-label={`Elapsed time ${duration}`} style={styles.timer}>
       <Text variant="captionStrong" style={styles.digits}>

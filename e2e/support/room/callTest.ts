@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { Interview } from '@rolelight/domain';
-import { createCompanyUser, type TestUser } from '../../dev/src/fixtures';
-import { test as base } from '../support/test';
+import { createCompanyUser, type TestUser } from '../../../dev/src/fixtures';
+import { pressButton } from '../controls';
+import { test as base } from '../test';
+import { getRoomPath } from './getRoomPath';
 import { installMediaProbe } from './mediaProbe';
-import { getRoomPath, pressButton } from './roomSteps';
 import { TurnServer } from './TurnServer';
 
 interface CallFixtures {

@@ -2,9 +2,9 @@ import { expect } from '@playwright/test';
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { FUNCTIONS_SETTINGS } from '../../dev/src/emulators/functionsSettings';
-import { LOOPBACK_HOST } from '../../dev/src/emulators/suites';
-import { assertPortsFree, isPortInUse } from '../../dev/src/processes/ports';
+import { FUNCTIONS_SETTINGS } from '../../../dev/src/emulators/functionsSettings';
+import { LOOPBACK_HOST } from '../../../dev/src/emulators/suites';
+import { assertPortsFree, isPortInUse } from '../../../dev/src/processes/ports';
 
 const { parameters, secrets } = FUNCTIONS_SETTINGS.test;
 const TURN_PORT = Number(parameters.TURN_URLS.split(':').at(-1));
