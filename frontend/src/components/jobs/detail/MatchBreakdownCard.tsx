@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useMatchCandidate } from '../../../data/jobs/matches';
 import { formatExperienceMonths } from '../../../formatting/jobs';
 import { sizes, spacing } from '../../../theme';
+import { useIsTextLarge } from '../../../theme';
 import { Card } from '../../ui/Card';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
@@ -63,12 +64,11 @@ export function MatchBreakdownCard({ job }: { job: CatalogueJob }): ReactElement
 }
 
 function ScorePart({ label, points, maxPoints }: { label: string; points: number; maxPoints: number }): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <Stack gap="xs">
-      <Row align="flex-end">
-        <Stack flex={1}>
-          <Text variant="bodyMedium">{label}</Text>
-        </Stack>
+      <Row align="flex-end" justify="space-between" wrap={isTextLarge}>
+        <Text variant="bodyMedium">{label}</Text>
         <Text variant="bodyStrong">{`${Number(points.toFixed(1))} / ${maxPoints}`}</Text>
       </Row>
       <ProgressBar fraction={points / maxPoints} label={label} />

@@ -60,7 +60,12 @@ export function ScreenHeader({
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="caption" color="onHeaderMuted" numberOfLines={onBack ? 2 : 3}>
+              <Text
+                variant="caption"
+                color="onHeaderMuted"
+                numberOfLines={onBack ? 2 : 3}
+                maxFontSizeMultiplier={maxFontScales.heading}
+              >
                 {subtitle}
               </Text>
             ) : null}
