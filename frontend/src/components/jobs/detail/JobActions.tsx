@@ -48,7 +48,7 @@ export function JobActions({ job }: { job: JobDetails }): ReactElement {
         />
         <Stack flex={1}>
           {application ? (
-            <ApplicationStatusRow application={application} />
+            <ApplicationLinkRow application={application} />
           ) : (
             <Button
               label={isOpen ? 'Interested' : 'Job closed'}
@@ -63,7 +63,7 @@ export function JobActions({ job }: { job: JobDetails }): ReactElement {
   );
 }
 
-function ApplicationStatusRow({ application }: { application: Application }): ReactElement {
+function ApplicationLinkRow({ application }: { application: Application }): ReactElement {
   const navigation = useNavigation();
   const isPending = useIsEditPending(application.id);
   useAnnouncement(isPending ? 'Your application is waiting to send' : 'This job is in your applications');
