@@ -126,7 +126,7 @@ test('edit: education draft', async ({ app, page }) => {
 
 test('edit: basics', async ({ app, page }) => {
   await app.signIn(await createCandidate({ profile: PROFILE }), '/profile/edit/basics');
-  await captureAt(page, 'Full name', 'edit-basics');
+  await captureCentered(page, 'Full name', 'edit-basics');
   await app.goOffline();
   await page.getByLabel('Phone').fill('020');
   await pressButton(page, 'Save');

@@ -47,7 +47,7 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: spacing.xs },
   disabled: { opacity: opacities.disabled },
   chip: {
     flexDirection: 'row',
