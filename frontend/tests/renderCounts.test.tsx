@@ -1,9 +1,8 @@
-import { createCandidate, createInterview, createJob } from '@rolelight/dev/src/fixtures';
+import { createApplicant, createCandidate, createInterview, createJob } from '@rolelight/dev/src/fixtures';
 import { MINUTE_MS } from '@rolelight/domain';
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { createApplicant } from './support/createApplicant';
 import { renderApp } from './support/renderApp';
 
 // Every list is a FlashList. The wrapper counts renders and changes no behaviour.

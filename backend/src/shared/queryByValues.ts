@@ -1,7 +1,5 @@
-import { splitIntoChunks } from '@rolelight/domain';
+import { IN_FILTER_MAX_VALUE_COUNT, splitIntoChunks } from '@rolelight/domain';
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-
-const IN_FILTER_MAX_VALUE_COUNT = 30;
 
 /** Returns the results of `query` whose `fieldName` is one of `values`, for any number of values. */
 export async function queryByValues(
