@@ -3,8 +3,7 @@ import type { CatalogueJob, MatchCandidate, MatchCounts } from '@rolelight/domai
 import type { ReactElement } from 'react';
 import { useMatchCandidate } from '../../../data/jobs/matches';
 import { formatExperienceMonths } from '../../../formatting/jobs';
-import { sizes, spacing } from '../../../theme';
-import { useIsTextLarge } from '../../../theme';
+import { sizes, spacing, useIsTextLarge } from '../../../theme';
 import { Card } from '../../ui/Card';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
