@@ -7,13 +7,17 @@ import { SECTIONS } from '../../components/profile/sections';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
+import { useDrafts } from '../../data/drafts';
 import { useProfileFields } from '../../data/profile';
+import { useSalary } from '../../data/salary';
 import type { StackScreenProps } from '../../navigation/types';
 
 export function EditProfileSectionScreen({ navigation, route }: StackScreenProps<'EditProfileSection'>): ReactElement {
   const { section } = route.params;
   const profile = useProfileFields();
   const formRef = useRef<FormHandle>(null);
+  const areDraftsLoaded = useDrafts().data !== undefined;
+  const isSalaryLoaded = useSalary().data !== undefined;
 
   // A link can name any section.
   if (!SETUP_STEPS.includes(section)) {
@@ -29,8 +33,9 @@ export function EditProfileSectionScreen({ navigation, route }: StackScreenProps
   }
 
   const { label, isForm } = SECTIONS[section];
+  const isFormLoaded = areDraftsLoaded && (section !== 'preferences' || isSalaryLoaded);
   const footer = isForm ? (
-    <Button label="Save" onPress={() => formRef.current?.submit()} />
+    <Button label="Save" disabled={!isFormLoaded} onPress={() => formRef.current?.submit()} />
   ) : (
     <Button label="Done" onPress={navigation.goBack} />
   );
