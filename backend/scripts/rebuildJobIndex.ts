@@ -1,5 +1,5 @@
 import { rebuildJobIndex } from '../src/jobs/rebuildJobIndex';
-import { getAdminFirestore } from '../src/shared/firebase';
+import { getAdminFirestore } from '../src/common/firebase';
 
 async function main(): Promise<void> {
   const projectId = process.env.GCLOUD_PROJECT;

@@ -1,8 +1,8 @@
 import { splitIntoChunks } from '@rolelight/domain';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { endInterview } from '../interviews/endInterview';
-import { processConcurrently } from '../shared/processConcurrently';
-import { queryByValues } from '../shared/queryByValues';
+import { processConcurrently } from '../common/processConcurrently';
+import { queryByValues } from '../common/queryByValues';
 import { redactPersonalData, type PersonalData } from './redaction/redactPersonalData';
 
 const INTERVIEW_BATCH_SIZE = 10;

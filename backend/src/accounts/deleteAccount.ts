@@ -1,7 +1,7 @@
 import { RECENT_SIGN_IN_MAX_AGE_MS } from '@rolelight/domain';
-import type { CallableContext } from '../shared/callable';
-import { getAdminAuth } from '../shared/firebase';
-import { createRefusal } from '../shared/refusal';
+import type { CallableContext } from '../common/callable';
+import { getAdminAuth } from '../common/firebase';
+import { createRefusal } from '../common/refusal';
 import { DELETION_STEPS } from './deletionSteps';
 
 export async function handleDeleteAccount({ firestore, caller, now }: CallableContext): Promise<null> {

@@ -2,8 +2,8 @@ import { DELETION_MARKER_TTL_MS, splitIntoChunks } from '@rolelight/domain';
 import type { Auth } from 'firebase-admin/auth';
 import { Timestamp, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { deleteAccountMedia } from '../media/deleteAccountMedia';
-import { ignoreErrorCode } from '../shared/ignoreErrorCode';
-import { queryByValues } from '../shared/queryByValues';
+import { ignoreErrorCode } from '../common/ignoreErrorCode';
+import { queryByValues } from '../common/queryByValues';
 import { anonymizeInterviews } from './anonymizeInterviews';
 
 const DELETE_BATCH_SIZE = 400;

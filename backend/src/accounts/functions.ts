@@ -1,6 +1,6 @@
 import { deleteAccountContract } from '@rolelight/domain';
 import { MEDIA_SECRETS } from '../media/mediaConfig';
-import { defineCallable } from '../shared/callable';
+import { defineCallable } from '../common/callable';
 import { handleDeleteAccount } from './deleteAccount';
 
 export const deleteAccount = defineCallable(deleteAccountContract, handleDeleteAccount, {

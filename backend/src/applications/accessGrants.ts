@@ -1,6 +1,6 @@
 import { applicationSchema, isApplicationActive } from '@rolelight/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import { parseDocuments } from '../shared/records';
+import { parseDocuments } from '../common/records';
 
 async function listActiveApplicationIds(firestore: Firestore, profileId: string, companyId: string): Promise<string[]> {
   const applications = await firestore

@@ -8,7 +8,7 @@ import {
 } from '@rolelight/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { endInterview } from '../interviews/endInterview';
-import { parseDocument, parseDocuments } from '../shared/records';
+import { parseDocument, parseDocuments } from '../common/records';
 
 // The slot of an interview that has already ended stays `accepted`.
 async function closeOpenSlots(firestore: Firestore, application: Application, interviews: Interview[]): Promise<void> {

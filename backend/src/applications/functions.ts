@@ -1,7 +1,7 @@
 import { applicationSchema, isApplicationActive } from '@rolelight/domain';
 import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
-import { getAdminFirestore } from '../shared/firebase';
-import { parseDocument } from '../shared/records';
+import { getAdminFirestore } from '../common/firebase';
+import { parseDocument } from '../common/records';
 import { syncAccessGrant } from './accessGrants';
 import { closeInactiveApplication } from './closeInactiveApplication';
 import { storeMatchScore } from './storeMatchScore';

@@ -6,7 +6,7 @@ import {
   type Application,
 } from '@rolelight/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import { parseDocument } from '../shared/records';
+import { parseDocument } from '../common/records';
 
 /** Overwrites the client's `matchScore`, with 0 when the profile or the job is missing or malformed. */
 export async function storeMatchScore(firestore: Firestore, application: Application, now: number): Promise<void> {

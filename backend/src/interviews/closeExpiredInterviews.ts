@@ -1,8 +1,8 @@
 import { getJoinWindowState, interviewSchema } from '@rolelight/domain';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { haveBothSidesJoined } from '../rooms/participants';
-import { processConcurrently } from '../shared/processConcurrently';
-import { parseDocuments } from '../shared/records';
+import { processConcurrently } from '../common/processConcurrently';
+import { parseDocuments } from '../common/records';
 import { endInterview } from './endInterview';
 
 /** Ends each pending interview whose join window has closed, and returns their count. */

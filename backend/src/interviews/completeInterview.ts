@@ -1,8 +1,8 @@
 import { interviewSchema, isInterviewPending, type Interview } from '@rolelight/domain';
 import { haveBothSidesJoined } from '../rooms/participants';
-import type { CallableContext } from '../shared/callable';
-import { parseDocument } from '../shared/records';
-import { createRefusal } from '../shared/refusal';
+import type { CallableContext } from '../common/callable';
+import { parseDocument } from '../common/records';
+import { createRefusal } from '../common/refusal';
 import { endInterview } from './endInterview';
 
 async function readOwnInterview({ firestore, caller }: CallableContext, interviewId: string): Promise<Interview> {

@@ -14,7 +14,7 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import { deleteRoom } from '../rooms/deleteRoom';
-import { parseDocument } from '../shared/records';
+import { parseDocument } from '../common/records';
 
 function parseInterview(snapshot: DocumentSnapshot | undefined): Interview {
   const interview = snapshot && parseDocument(snapshot, interviewSchema);

@@ -1,8 +1,8 @@
 import { completeInterviewContract } from '@rolelight/domain';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { defineCallable } from '../shared/callable';
-import { getAdminFirestore } from '../shared/firebase';
+import { defineCallable } from '../common/callable';
+import { getAdminFirestore } from '../common/firebase';
 import { cancelSlotInterviews } from './cancelSlotInterviews';
 import { closeExpiredInterviews } from './closeExpiredInterviews';
 import { handleCompleteInterview } from './completeInterview';

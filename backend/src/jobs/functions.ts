@@ -1,5 +1,5 @@
 import { onDocumentWritten } from 'firebase-functions/firestore';
-import { getAdminFirestore } from '../shared/firebase';
+import { getAdminFirestore } from '../common/firebase';
 import { syncIndexEntries } from './syncIndexEntries';
 
 // Events can arrive late or twice, so only their document id is used.

@@ -14,9 +14,9 @@ import {
   type DocumentSnapshot,
   type Firestore,
 } from 'firebase-admin/firestore';
-import { ignoreErrorCode } from '../shared/ignoreErrorCode';
-import { processConcurrently } from '../shared/processConcurrently';
-import { parseDocument } from '../shared/records';
+import { ignoreErrorCode } from '../common/ignoreErrorCode';
+import { processConcurrently } from '../common/processConcurrently';
+import { parseDocument } from '../common/records';
 
 /** The name of a source collection, and of the shard map that summarises it. */
 export type IndexedCollection = 'jobs' | 'companies';

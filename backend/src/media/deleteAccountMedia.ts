@@ -1,5 +1,5 @@
 import { getMediaPrefix } from '@rolelight/domain';
-import { getAdminFirestore } from '../shared/firebase';
+import { getAdminFirestore } from '../common/firebase';
 import { createBucket } from './bucket';
 import { parseMediaConfig } from './mediaConfig';
 import { getUploadRecordReference } from './uploadReservations';

@@ -1,6 +1,6 @@
 import { signMediaUrlContract } from '@rolelight/domain';
 import { onDocumentDeleted } from 'firebase-functions/firestore';
-import { defineCallable } from '../shared/callable';
+import { defineCallable } from '../common/callable';
 import { createBucket } from './bucket';
 import { deleteStoredFiles } from './deleteAccountMedia';
 import { MEDIA_SECRETS, parseMediaConfig } from './mediaConfig';

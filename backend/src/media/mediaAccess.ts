@@ -1,6 +1,6 @@
 import { getMediaOwnerId, type MediaRequest } from '@rolelight/domain';
 import { hasActiveApplication } from '../applications/accessGrants';
-import type { CallableContext } from '../shared/callable';
+import type { CallableContext } from '../common/callable';
 import { getPublishedMediaId } from './publishedVideo';
 
 /** A candidate has full access to their own prefix. A company can play the published video of its applicants. */

@@ -1,4 +1,4 @@
-import { createSettingError, getRequiredSetting, type Environment } from '../shared/settings';
+import { createSettingError, getRequiredSetting, type Environment } from '../common/settings';
 
 const ACCESS_KEY_ID_NAME = 'MEDIA_ACCESS_KEY_ID';
 const SECRET_ACCESS_KEY_NAME = 'MEDIA_SECRET_ACCESS_KEY';

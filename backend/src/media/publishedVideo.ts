@@ -1,6 +1,6 @@
 import { introVideoSchema, profileSchema } from '@rolelight/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import { parseDocument } from '../shared/records';
+import { parseDocument } from '../common/records';
 
 const videoPointerSchema = profileSchema.pick({ introVideoId: true });
 

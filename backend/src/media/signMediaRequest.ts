@@ -1,6 +1,6 @@
 import { getMediaPrefix, type MediaRequest, type SignedRequest } from '@rolelight/domain';
-import type { CallableContext } from '../shared/callable';
-import { createRefusal } from '../shared/refusal';
+import type { CallableContext } from '../common/callable';
+import { createRefusal } from '../common/refusal';
 import type { Bucket } from './bucket';
 import { canAccessMedia } from './mediaAccess';
 import { getPublishedMediaId } from './publishedVideo';

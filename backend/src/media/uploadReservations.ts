@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@rolelight/domain';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import type { CallableContext } from '../shared/callable';
-import { parseDocument } from '../shared/records';
-import { createRefusal } from '../shared/refusal';
+import type { CallableContext } from '../common/callable';
+import { parseDocument } from '../common/records';
+import { createRefusal } from '../common/refusal';
 
 /** A transfer has to start within this time. It may take longer to finish. */
 export const UPLOAD_URL_LIFETIME_SEC = 120;

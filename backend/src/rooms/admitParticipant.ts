@@ -11,8 +11,8 @@ import {
 } from '@rolelight/domain';
 import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
-import { parseDocument, parseDocuments } from '../shared/records';
-import { createRefusal } from '../shared/refusal';
+import { parseDocument, parseDocuments } from '../common/records';
+import { createRefusal } from '../common/refusal';
 
 interface AdmissionRequest {
   interviewId: string;

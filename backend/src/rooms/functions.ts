@@ -1,6 +1,6 @@
 import { createRoomAccessContract } from '@rolelight/domain';
-import { defineCallable, type CallableContext } from '../shared/callable';
-import { getAdminAuth } from '../shared/firebase';
+import { defineCallable, type CallableContext } from '../common/callable';
+import { getAdminAuth } from '../common/firebase';
 import { admitParticipant } from './admitParticipant';
 import { createIceConfiguration } from './iceConfiguration';
 import { parseTurnSettings, TURN_SECRET_NAME } from './turnSettings';

@@ -1,6 +1,6 @@
 import { getParticipantsPath, haveBothRolesConnected, roomParticipantSchema } from '@rolelight/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import { parseDocuments } from '../shared/records';
+import { parseDocuments } from '../common/records';
 
 export async function haveBothSidesJoined(firestore: Firestore, roomName: string): Promise<boolean> {
   const snapshot = await firestore.collection(getParticipantsPath(roomName)).get();

@@ -1,4 +1,4 @@
-import { createSettingError, getRequiredSetting, type Environment } from '../shared/settings';
+import { createSettingError, getRequiredSetting, type Environment } from '../common/settings';
 
 export const TURN_SECRET_NAME = 'TURN_SECRET';
 const ICE_URL_PATTERN = /^(stun|turn)s?:\S+$/;

@@ -1,8 +1,8 @@
 import { getSlotRefusalReason, type Application, type Slot } from '@rolelight/domain';
 import { FieldValue, Timestamp, type DocumentData, type Firestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
-import type { CallableContext } from '../shared/callable';
-import { createRefusal } from '../shared/refusal';
+import type { CallableContext } from '../common/callable';
+import { createRefusal } from '../common/refusal';
 import { readOwnSlot } from './readOwnSlot';
 
 // An interview outlives its candidate's account, so neither its id nor `roomName` derives from the uid.

@@ -1,5 +1,5 @@
-import type { CallableContext } from '../shared/callable';
-import { createRefusal } from '../shared/refusal';
+import type { CallableContext } from '../common/callable';
+import { createRefusal } from '../common/refusal';
 import { readOwnSlot } from './readOwnSlot';
 
 export function handleDeclineSlot(context: CallableContext, { slotId }: { slotId: string }): Promise<null> {

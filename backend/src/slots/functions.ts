@@ -1,5 +1,5 @@
 import { acceptSlotContract, declineSlotContract } from '@rolelight/domain';
-import { defineCallable } from '../shared/callable';
+import { defineCallable } from '../common/callable';
 import { handleAcceptSlot } from './acceptSlot';
 import { handleDeclineSlot } from './declineSlot';
 

@@ -1,9 +1,9 @@
 import { applicationSchema, slotSchema, type Application, type Slot } from '@rolelight/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { HttpsError } from 'firebase-functions/https';
-import type { CallableContext } from '../shared/callable';
-import { parseDocument } from '../shared/records';
-import { createRefusal } from '../shared/refusal';
+import type { CallableContext } from '../common/callable';
+import { parseDocument } from '../common/records';
+import { createRefusal } from '../common/refusal';
 
 interface OwnSlot {
   slot: Slot;

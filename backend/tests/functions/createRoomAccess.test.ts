@@ -1,7 +1,7 @@
 import { createCandidate, createCompanyUser, createJoinableInterview, updateRecord } from '@rolelight/dev/src/fixtures';
 import { getParticipantsPath, MINUTE_MS } from '@rolelight/domain';
 import { admitParticipant } from '../../src/rooms/admitParticipant';
-import { getAdminFirestore } from '../../src/shared/firebase';
+import { getAdminFirestore } from '../../src/common/firebase';
 import { connectClient, getRefusalReason } from '../support/callables';
 import { readDocument } from '../support/documents';
 

@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '@rolelight/domain';
 import { doc, setDoc, setLogLevel } from 'firebase/firestore';
 import { handleDeleteAccount } from '../../src/accounts/deleteAccount';
 import { DELETION_STEPS } from '../../src/accounts/deletionSteps';
-import { getAdminAuth, getAdminFirestore } from '../../src/shared/firebase';
+import { getAdminAuth, getAdminFirestore } from '../../src/common/firebase';
 import { connectClient, getRefusalReason } from '../support/callables';
 import { buildProfileDocument } from '../support/clientDocuments';
 import { findDocumentsContaining } from '../support/databaseScan';

@@ -1,7 +1,7 @@
 import { cancelSlot, createInterview, createSlot, setApplicationStatus } from '@rolelight/dev/src/fixtures';
 import { cancelSlotInterviews } from '../../src/interviews/cancelSlotInterviews';
 import { closeExpiredInterviews } from '../../src/interviews/closeExpiredInterviews';
-import { getAdminFirestore } from '../../src/shared/firebase';
+import { getAdminFirestore } from '../../src/common/firebase';
 import { connectClient } from '../support/callables';
 import { readDocument, readStatus, waitForDocument } from '../support/documents';
 import { createInterviewWithRoom } from '../support/scenarios';

@@ -3,7 +3,7 @@ import { getParticipantsPath, getSignalPath, HOUR_MS } from '@rolelight/domain';
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { deleteRoom } from '../../src/rooms/deleteRoom';
-import { getAdminFirestore } from '../../src/shared/firebase';
+import { getAdminFirestore } from '../../src/common/firebase';
 import { getDecision, setUpRulesEnvironment } from '../support/rulesEnvironment';
 import { createRoom } from '../support/scenarios';
 

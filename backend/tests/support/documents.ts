@@ -1,4 +1,4 @@
-import { getAdminFirestore } from '../../src/shared/firebase';
+import { getAdminFirestore } from '../../src/common/firebase';
 
 const TRIGGER_TIMEOUT_MS = 90_000;
 

@@ -1,5 +1,5 @@
-import { getAdminFirestore } from '@rolelight/backend/src/shared/firebase';
-import { parseDocument, parseDocuments } from '@rolelight/backend/src/shared/records';
+import { getAdminFirestore } from '@rolelight/backend/src/common/firebase';
+import { parseDocument, parseDocuments } from '@rolelight/backend/src/common/records';
 import { splitIntoChunks } from '@rolelight/domain';
 import { Timestamp, type DocumentData, type Query } from 'firebase-admin/firestore';
 import type { z } from 'zod';

@@ -1,6 +1,6 @@
 // What the employer console does, with server credentials.
 import { endInterview, syncIndexEntries } from '@rolelight/backend';
-import { getAdminFirestore } from '@rolelight/backend/src/shared/firebase';
+import { getAdminFirestore } from '@rolelight/backend/src/common/firebase';
 import {
   applicationSchema,
   canCompanySetStatus,

@@ -1,5 +1,5 @@
 import { closeExpiredInterviews, rebuildJobIndex } from '@rolelight/backend';
-import { getAdminAuth, getAdminFirestore } from '@rolelight/backend/src/shared/firebase';
+import { getAdminAuth, getAdminFirestore } from '@rolelight/backend/src/common/firebase';
 import { jobSchema } from '@rolelight/domain';
 import { Command } from 'commander';
 import path from 'node:path';

@@ -1,5 +1,5 @@
 import { closeExpiredInterviews } from '@rolelight/backend';
-import { getAdminFirestore } from '@rolelight/backend/src/shared/firebase';
+import { getAdminFirestore } from '@rolelight/backend/src/common/firebase';
 import cors from 'cors';
 import express, { type NextFunction, type Request, type Response } from 'express';
 import { once } from 'node:events';

@@ -1,5 +1,5 @@
 import { admitParticipant } from '@rolelight/backend';
-import { getAdminFirestore } from '@rolelight/backend/src/shared/firebase';
+import { getAdminFirestore } from '@rolelight/backend/src/common/firebase';
 import { getParticipantsPath, interviewSchema, type Presence } from '@rolelight/domain';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { readRecord } from '../../database/records';
