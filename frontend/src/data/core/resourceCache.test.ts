@@ -6,11 +6,10 @@ import { openAccountStorage } from './accountStorage';
 import { defineDocumentResource } from './resource';
 import { createResourceCache } from './resourceCache';
 
-/** Observes a profile whose listener reports the city `Berlin` and then fails. */
-async function observeFailingResource() {
+async function observeResource() {
   const crashReporter = { reportError() {} };
   const storage = await openAccountStorage({ storage: createMemoryStorage(), crashReporter }, 'maya');
-  const connection = { store: createStore(() => ({ isOffline: false })), recordSync() {} };
+  const connection = { store: createStore(() => ({ isOffline: false })), recordSync() {}, restart: jest.fn() };
   const cache = createResourceCache({ uid: 'maya', crashReporter }, storage, connection);
   const listeners = [];
   const resource = {
@@ -26,14 +25,30 @@ async function observeFailingResource() {
   };
   const observer = new QueryObserver(cache.queryClient, cache.getQueryOptions(resource));
   const stopObserving = observer.subscribe(() => {});
-  listeners[0].onValue({ city: 'Berlin' });
+  return { cache, connection, listeners, observer, stopObserving };
+}
+
+/** Observes a profile whose listener reports the city `Berlin` and then fails. */
+async function observeFailingResource() {
+  const observation = await observeResource();
+  observation.listeners[0].onValue({ city: 'Berlin' });
   await jest.advanceTimersByTimeAsync(0);
-  listeners[0].onError(new Error('resource-exhausted'));
-  return { cache, listeners, observer, stopObserving };
+  observation.listeners[0].onError(new Error('resource-exhausted'));
+  return observation;
 }
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
+
+it('restarts the connection when an unloaded resource is retried offline', async () => {
+  const { connection, observer } = await observeResource();
+  connection.store.setState({ isOffline: true });
+  await jest.advanceTimersByTimeAsync(0);
+
+  await observer.refetch();
+
+  expect(connection.restart).toHaveBeenCalledTimes(1);
+});
 
 it('follows the server again 30 s after a listener failed', async () => {
   const { listeners, observer } = await observeFailingResource();

@@ -53,6 +53,10 @@ export function createResourceCache(
 
   /** Resolves with the first value, or rejects when offline. The listener continues in both cases. */
   function startSubscription<Value>(resource: Resource<Value>): Promise<Value> {
+    // Otherwise Retry would wait for Firestore's backoff, or on a stream that has stalled.
+    const isRetry = subscriptions.has(resource.key) && queryClient.getQueryData([resource.key]) === undefined;
+    if (isRetry && connection.store.getState().isOffline) void connection.restart();
+
     return new Promise((resolve, reject) => {
       let restartTimer: ReturnType<typeof setTimeout> | undefined;
       const restartListener = (): Promise<void> => queryClient.refetchQueries({ queryKey: [resource.key] });
