@@ -7,6 +7,7 @@ import {
   createInterview,
   createJob,
   createSlot,
+  getAdminFirestore,
   setApplicationStatus,
 } from '@rolelight/dev/src/fixtures';
 import { MINUTE_MS, type ApplicationStatus } from '@rolelight/domain';
@@ -65,6 +66,9 @@ describe('alerts', () => {
   it('names the company once the candidate turns that on', async () => {
     const { application, notifier } = await openSettings('interested');
     await pressControl('switch', 'Show company names');
+    // Shortlisting starts a slot listener, during which the emulator can miss the creation of the settings document.
+    const settingsReference = getAdminFirestore().doc(`profiles/${application.profileId}/settings/notifications`);
+    await waitFor(async () => expect((await settingsReference.get()).exists).toBe(true));
 
     await setApplicationStatus(application.id, 'shortlisted');
 
