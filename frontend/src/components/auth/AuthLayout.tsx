@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { borderWidths, brandColors, createThemedStyles, sizes, spacing } from '../../theme';
-import { IconButton } from '../ui/IconButton';
+import { BackButton } from '../ui/BackButton';
 import { LogoMark } from '../ui/LogoMark';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -40,15 +40,7 @@ export function AuthLayout({ tagline, title, onBack, children }: AuthLayoutProps
         contentContainerStyle={styles.content}
       >
         <View style={[styles.brand, !onBack && { minHeight: Math.max(height - insets.top - FORM_HEIGHT, 0) }]}>
-          {onBack && (
-            <IconButton
-              icon="chevron-back"
-              label="Go back"
-              color="onHeader"
-              onPress={onBack}
-              style={styles.backButton}
-            />
-          )}
+          {onBack && <BackButton onPress={onBack} style={styles.backButton} />}
           <Row gap="md">
             <LogoMark />
             <Text variant="heading" color="onHeader">

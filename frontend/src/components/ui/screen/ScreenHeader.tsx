@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { borderWidths, createThemedStyles, maxFontScales, spacing } from '../../../theme';
-import { IconButton } from '../IconButton';
+import { BackButton } from '../BackButton';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
@@ -16,7 +16,7 @@ export interface ScreenHeaderProps {
   headerTop?: ReactNode;
   /** Before the title, such as an avatar. */
   headerLeft?: ReactNode;
-  /** After the title, such as IconButtons with `color="onHeader"`. */
+  /** After the title, such as BackButtons with `color="onHeader"`. */
   headerRight?: ReactNode;
   /** Under the title, such as a SearchField or SegmentedControl with `variant="header"`. */
   headerBottom?: ReactNode;
@@ -39,15 +39,7 @@ export function ScreenHeader({
       <Stack style={onBack ? styles.compactContent : styles.largeContent}>
         {headerTop}
         <Row gap="md">
-          {onBack && (
-            <IconButton
-              icon="chevron-back"
-              label="Go back"
-              color="onHeader"
-              onPress={onBack}
-              style={styles.backButton}
-            />
-          )}
+          {onBack && <BackButton onPress={onBack} style={styles.backButton} />}
           {headerLeft}
           <Stack flex={1} gap="xxs" style={onBack && styles.compactTitles}>
             <Text
