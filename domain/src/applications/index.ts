@@ -1,1 +1,1 @@
-export * from './transitions';
+export { canCompanySetStatus, canWithdrawApplication } from './transitions';

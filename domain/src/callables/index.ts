@@ -1,1 +1,9 @@
-export * from './contracts';
+export {
+  acceptSlotContract,
+  completeInterviewContract,
+  declineSlotContract,
+  deleteAccountContract,
+  documentIdSchema,
+  getServerTimeContract,
+  type CallableContract,
+} from './contracts';

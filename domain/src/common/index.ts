@@ -1,7 +1,7 @@
-export * from './arrays';
-export * from './durations';
-export * from './firestoreLimits';
-export * from './foldText';
-export * from './joinWindow';
-export * from './memoize';
-export * from './names';
+export { groupItems, splitIntoChunks } from './arrays';
+export { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './durations';
+export { IN_FILTER_MAX_VALUE_COUNT } from './firestoreLimits';
+export { foldText } from './foldText';
+export { getEndTime, getJoinWindow, getJoinWindowState, type JoinWindowState, type TimeSpan } from './joinWindow';
+export { memoizeFunction } from './memoize';
+export { normalizeName } from './names';

@@ -1,2 +1,7 @@
-export * from './criteria';
-export * from './feedbackSummary';
+export { criterionSchema, getCriterionKey, groupByCategory, type CategoryGroup, type Criterion } from './criteria';
+export {
+  summarizeFeedback,
+  type CriterionSample,
+  type CriterionSummary,
+  type FeedbackSummary,
+} from './feedbackSummary';

@@ -1,2 +1,2 @@
-export * from './interviewOutcome';
-export * from './slotAcceptance';
+export { getStatusAfterInterview, type InterviewOutcome } from './interviewOutcome';
+export { getSlotRefusalReason, type SlotRefusalReason } from './slotAcceptance';

@@ -1,2 +1,18 @@
-export * from './limits';
-export * from './media';
+export {
+  INTRO_VIDEO_LIMITS,
+  INTRO_VIDEO_MAX_SIZE_BYTES,
+  validateClipDuration,
+  type ClipProblem,
+  type ClipValidation,
+} from './limits';
+export {
+  buildMediaPublicId,
+  getMediaOwnerId,
+  getMediaPrefix,
+  mediaDeletionSchema,
+  mediaPublicIdSchema,
+  signMediaUrlContract,
+  type MediaDeletion,
+  type MediaRequest,
+  type SignedRequest,
+} from './media';

@@ -1,3 +1,10 @@
-export * from './alerts';
-export * from './notificationTarget';
-export * from './reminders';
+export {
+  buildAlertEventId,
+  planAlerts,
+  type AlertEvent,
+  type AlertKind,
+  type AlertPlan,
+  type NotificationState,
+} from './alerts';
+export { notificationTargetSchema, type NotificationCategory, type NotificationTarget } from './notificationTarget';
+export { planReminders, type Reminder } from './reminders';
