@@ -7,7 +7,8 @@ const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
 
 config.transformer.getTransformOptions = async () => ({
   transform: {
-    experimentalImportSupport: true,
+    // React Native's default. Expo's module transform adds a getter function per export, which enlarges the bytecode.
+    experimentalImportSupport: false,
     // Evaluates each module on first use, so that launch does not pay for screens and parsers that are not open.
     inlineRequires: true,
     // Metro resolves one inlined import of @sentry/core to its CommonJS build, which would bundle the package twice.
