@@ -1,26 +1,29 @@
-import { App } from '@rolelight/frontend/src/App';
-import type { Services } from '@rolelight/frontend/src/services/types';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Launcher } from '@rolelight/frontend/src/Launcher';
 import { fontSources } from '@rolelight/frontend/src/theme/fontSources';
 import { loadAsync } from 'expo-font';
-import { lazy, useEffect, useState, type ReactElement } from 'react';
-import { devOptions } from './devOptions';
-import { loadServices } from './loadServices';
-import { DevPanel } from './panel/DevPanel';
+import { useEffect, useState, type ReactNode } from 'react';
 import './preview.css';
 
-const InterviewerPage = lazy(async () => ({
-  default: (await import('./interviewer/InterviewerPage')).InterviewerPage,
-}));
-
 // Release builds embed the fonts. Expo Go and the browser load them at run time.
-const startup = Promise.all([loadServices(), loadAsync(fontSources)]);
+const fontLoading = loadAsync(fontSources);
 
-export function DevRoot(): ReactElement | null {
-  // Not Suspense, which holds its content back for up to 300 ms after it has shown a fallback.
-  const [services, setServices] = useState<Services>();
-  useEffect(() => void startup.then(([loadedServices]) => setServices(loadedServices)), []);
+// A browser compiles a whole script before it runs any of it, so the app is a script of its own.
+// Not Suspense, which holds its content back for up to 300 ms after it has shown a fallback.
+function DevApp(): ReactNode {
+  const [app, setApp] = useState<ReactNode>(null);
+  useEffect(() => void import('./loadDevApp').then(({ loadDevApp }) => loadDevApp()).then(setApp), []);
+  return app;
+}
 
-  if (!services) return null;
-  if (devOptions.page === 'interviewer') return <InterviewerPage services={services} />;
-  return <App services={services}>{devOptions.devPanel === 'visible' && <DevPanel />}</App>;
+export function DevRoot(): ReactNode {
+  const [areFontsLoaded, setAreFontsLoaded] = useState(false);
+  useEffect(() => void fontLoading.then(() => setAreFontsLoaded(true)), []);
+
+  if (!areFontsLoaded) return null;
+  return (
+    <Launcher storage={AsyncStorage}>
+      <DevApp />
+    </Launcher>
+  );
 }

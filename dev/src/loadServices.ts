@@ -3,12 +3,13 @@ import type { Services } from '@rolelight/frontend/src/services/types';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { Platform } from 'react-native';
 import { devOptions } from './devOptions';
+import { createPreviewServices } from './services/createPreviewServices';
 import { TEST_PASSWORD } from './testLogins';
 
-// The imports are dynamic because native modules throw when a browser evaluates them, and the reverse.
+// Native modules throw when a browser evaluates them, and the reverse. Inline requires defer the static import.
 const createPlatformServices: () => Promise<Services> =
   Platform.OS === 'web'
-    ? async () => (await import('./services/createPreviewServices')).createPreviewServices()
+    ? async () => createPreviewServices()
     : async () => (await import('./services/createPhoneServices')).createPhoneServices();
 
 export async function loadServices(): Promise<Services> {

@@ -43,6 +43,7 @@ export class PreviewApp {
     const query = new URLSearchParams(Object.entries(allOptions).map(([name, value]) => [name, String(value)]));
     await this.page.goto(`${path}${path.includes('?') ? '&' : '?'}${query}`);
     await this.page.locator('#root > *').first().waitFor({ state: 'attached', timeout: 120_000 });
+    await this.page.getByTestId('home-snapshot').waitFor({ state: 'detached' });
   }
 
   /** Starts the app signed in as `user`, without the sign-in form. */

@@ -2,6 +2,7 @@ import { interviewSchema, isInterviewPending, type Interview } from '@rolelight/
 import { EmptyState } from '@rolelight/frontend/src/components/ui/EmptyState';
 import { Screen } from '@rolelight/frontend/src/components/ui/Screen';
 import { UiProviders } from '@rolelight/frontend/src/components/ui/UiProviders';
+import { useHideHomeSnapshot } from '@rolelight/frontend/src/contexts/LaunchContext';
 import { ServicesContext } from '@rolelight/frontend/src/contexts/ServicesContext';
 import type { FirebaseClients } from '@rolelight/frontend/src/services/core/types';
 import type { Services } from '@rolelight/frontend/src/services/types';
@@ -27,6 +28,7 @@ async function loadNextInterview({ auth, firestore }: FirebaseClients): Promise<
 export function InterviewerPage({ services }: { services: Services }): ReactElement {
   const [interview, setInterview] = useState<Interview>();
   const [error, setError] = useState<Error>();
+  useHideHomeSnapshot();
   useEffect(() => {
     loadNextInterview(services.firebase).then(setInterview, setError);
   }, [services]);

@@ -10,7 +10,7 @@ import { createPreviewIntroVideoServices } from './introVideo/createPreviewIntro
 import { createPreviewNotificationServices } from './notifications/createPreviewNotificationServices';
 import { createPreviewRoomServices } from './room/createPreviewRoomServices';
 
-export async function createPreviewServices(): Promise<Services> {
+export function createPreviewServices(): Services {
   // The interviewer's session belongs to its tab, so that the candidate stays signed in beside it.
   const persistence = devOptions.page === 'interviewer' ? browserSessionPersistence : browserLocalPersistence;
   const coreServices: CoreServices = {
@@ -23,7 +23,7 @@ export async function createPreviewServices(): Promise<Services> {
     ...createPreviewCalendarServices(),
     ...createPreviewDocumentServices(coreServices),
     ...createPreviewNotificationServices(),
-    ...(await createPreviewIntroVideoServices(coreServices)),
-    ...(await createPreviewRoomServices(coreServices)),
+    ...createPreviewIntroVideoServices(coreServices),
+    ...createPreviewRoomServices(coreServices),
   };
 }

@@ -1,19 +1,8 @@
-import { z } from 'zod';
 import { DAY_MS, foldText, memoizeFunction } from '../common';
-import { workModeSchema, type Salary } from '../records';
+import type { Salary } from '../records';
+import type { JobFilters } from './filterSchema';
 import type { JobSummary } from './jobIndex';
 import type { ScoredJob } from './ranking';
-
-export const jobFiltersSchema = z.object({
-  /** Empty means any work mode. */
-  workModes: z.array(workModeSchema),
-  city: z.string(),
-  minScore: z.number().nullable(),
-  maxAgeDays: z.number().nullable(),
-  meetsSalary: z.boolean(),
-  usesHeldSkills: z.boolean(),
-});
-export type JobFilters = z.infer<typeof jobFiltersSchema>;
 
 export const EMPTY_JOB_FILTERS: JobFilters = {
   workModes: [],

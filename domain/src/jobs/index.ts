@@ -1,13 +1,7 @@
 export { buildCatalogue, buildCatalogueJob, getJobsById, type Catalogue, type CatalogueJob } from './catalogue';
 export { suggestCities } from './citySuggestions';
-export {
-  countActiveFilters,
-  EMPTY_JOB_FILTERS,
-  filterJobs,
-  jobFiltersSchema,
-  type FilterContext,
-  type JobFilters,
-} from './filters';
+export { countActiveFilters, EMPTY_JOB_FILTERS, filterJobs, type FilterContext } from './filters';
+export { jobFiltersSchema, type JobFilters } from './filterSchema';
 export {
   buildJobRow,
   buildJobSummary,

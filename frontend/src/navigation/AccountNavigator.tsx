@@ -20,11 +20,11 @@ import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { ProfileVisibilityScreen } from '../screens/settings/ProfileVisibilityScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
-import { useNavigationTheme } from '../theme';
 import { accountLinking } from './linking';
 import { overrideRootRouter } from './rootRouter';
 import { RootStack, SCREEN_OPTIONS } from './RootStack';
 import { TabNavigator } from './TabNavigator';
+import { useNavigationTheme } from './useNavigationTheme';
 
 interface AccountNavigatorProps {
   isSetupFinished: boolean;

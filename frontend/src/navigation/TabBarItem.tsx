@@ -4,7 +4,7 @@ import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { borderWidths, createThemedStyles, radius, sizes, spacing } from '../theme';
-import type { TabParamList } from './types';
+import type { TabName } from './types';
 
 /** Below this window width "Applications" does not fit in a fifth, so tabs share the width by their labels. */
 const EQUAL_TABS_MIN_WIDTH = 360;
@@ -18,7 +18,7 @@ const ICONS_BY_TAB = {
 } as const;
 
 interface TabBarItemProps {
-  name: keyof TabParamList;
+  name: TabName;
   badge: number | undefined;
   isSelected: boolean;
   onPress: () => void;

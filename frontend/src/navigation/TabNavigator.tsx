@@ -11,11 +11,13 @@ import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { SCREEN_OPTIONS } from './RootStack';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
+import { useOpenRequestedRoute } from './useOpenRequestedRoute';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   useRestoreRoomRoute();
+  useOpenRequestedRoute();
   return (
     <>
       <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>

@@ -11,6 +11,9 @@ export type TabParamList = {
   Profile: undefined;
 };
 
+export type TabName = keyof TabParamList;
+export type TabBadges = Partial<Record<TabName, number>>;
+
 export type RootStackParamList = {
   SignIn: undefined;
   CreateAccount: undefined;
@@ -36,9 +39,13 @@ export type RootStackParamList = {
   DeleteAccount: undefined;
 };
 
+export type RootRoute = {
+  [Name in keyof RootStackParamList]: { name: Name; params: RootStackParamList[Name] };
+}[keyof RootStackParamList];
+
 export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
 
-export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+export type TabScreenProps<Name extends TabName> = CompositeScreenProps<
   BottomTabScreenProps<TabParamList, Name>,
   NativeStackScreenProps<RootStackParamList>
 >;

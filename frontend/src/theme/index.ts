@@ -2,5 +2,4 @@ export * from './colors';
 export * from './metrics';
 export * from './typography';
 export * from './useIsTextLarge';
-export * from './useNavigationTheme';
 export * from './useTheme';

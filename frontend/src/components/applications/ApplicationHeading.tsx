@@ -1,5 +1,6 @@
 import type { Application } from '@rolelight/domain';
 import type { ReactElement } from 'react';
+import { useCatalogue } from '../../data/jobs/catalogue';
 import { CompanyLogo } from '../jobs/CompanyLogo';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -16,10 +17,11 @@ interface ApplicationHeadingProps {
 
 export function ApplicationHeading({ application, detail, hasChevron = false }: ApplicationHeadingProps): ReactElement {
   const { jobTitle, companyId, companyName } = application;
+  const logoUrl = useCatalogue().data?.companiesById.get(companyId)?.logoUrl;
   const maxLineCount = hasChevron ? 2 : undefined;
   return (
     <Row gap="md" align={hasChevron ? 'center' : 'flex-start'}>
-      <CompanyLogo companyId={companyId} name={companyName} />
+      <CompanyLogo name={companyName} logoUrl={logoUrl} />
       <Stack flex={1} gap="xxs">
         <Text variant="cardTitle" numberOfLines={maxLineCount}>
           {jobTitle}

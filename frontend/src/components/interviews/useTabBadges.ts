@@ -1,10 +1,10 @@
 import { needsAnswer } from '@rolelight/domain';
 import { useApplicationProgress } from '../../data/applicationProgress';
 import { useScheduleTime } from '../../data/useScheduleTime';
-import type { TabParamList } from '../../navigation/types';
+import type { TabBadges } from '../../navigation/types';
 
 /** Counts the applications whose proposed slots await an answer. A tab with nothing to answer has no entry. */
-export function useTabBadges(): Partial<Record<keyof TabParamList, number>> {
+export function useTabBadges(): TabBadges {
   const { data: progressList } = useApplicationProgress();
   const now = useScheduleTime(progressList);
   const unansweredCount = progressList?.filter((progress) => needsAnswer(progress, now)).length;

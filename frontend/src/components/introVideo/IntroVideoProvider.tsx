@@ -2,8 +2,6 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useAccount } from '../../contexts/AccountContext';
 import { IntroVideoContext } from '../../contexts/IntroVideoContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { useMediaDeletions } from '../../data/introVideo/mediaDeletions';
-import { useIntroVideo } from '../../data/introVideo/useIntroVideo';
 import { createVideoRecords } from '../../data/introVideo/videoRecords';
 import { createIntroVideoWorkflow } from '../../data/introVideo/workflow';
 import { useToast } from '../ui/ToastProvider';
@@ -33,10 +31,6 @@ export function IntroVideoProvider({ children }: { children: ReactNode }): React
     void workflow.restorePendingClip();
     return workflow.abortAttempt;
   }, [workflow]);
-
-  // An upload that ends on another screen needs the current video, in order to replace it.
-  useIntroVideo();
-  useMediaDeletions();
 
   return <IntroVideoContext value={workflow}>{children}</IntroVideoContext>;
 }

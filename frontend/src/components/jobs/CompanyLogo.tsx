@@ -1,18 +1,16 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { useCatalogue } from '../../data/jobs/catalogue';
 import { brandColors, radius, useIsTextLarge } from '../../theme';
 import { Monogram } from '../ui/Monogram';
 
 interface CompanyLogoProps {
-  companyId: string;
   name: string;
+  logoUrl: string | null | undefined;
 }
 
 /** The monogram stays visible until the logo has loaded, which offline may be never. */
-export function CompanyLogo({ companyId, name }: CompanyLogoProps): ReactElement | null {
-  const logoUrl = useCatalogue().data?.companiesById.get(companyId)?.logoUrl;
+export function CompanyLogo({ name, logoUrl }: CompanyLogoProps): ReactElement | null {
   const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
   if (useIsTextLarge()) return null;
 

@@ -1,4 +1,5 @@
 import type { CatalogueJob } from '@rolelight/domain';
+import { useCallback } from 'react';
 import { useSetJobMark } from '../../data/jobs/jobMarks';
 import type { JobMarkKind, JobMarkTarget } from '../../data/jobs/jobMarks';
 import { useToast } from '../ui/ToastProvider';
@@ -19,12 +20,15 @@ type ToggleJobMark = (target: JobMarkTarget, kind: JobMarkKind, currentKind: Job
 export function useToggleJobMark(): ToggleJobMark {
   const setJobMark = useSetJobMark();
   const { showToast } = useToast();
-  return async (target, kind, currentKind) => {
-    const isRemoval = kind === currentKind;
-    await setJobMark(target, isRemoval ? null : kind);
-    showToast({
-      message: isRemoval ? REMOVED_MESSAGES[kind] : ADDED_MESSAGES[kind],
-      action: { label: 'Undo', onPress: () => setJobMark(target, currentKind ?? null) },
-    });
-  };
+  return useCallback(
+    async (target, kind, currentKind) => {
+      const isRemoval = kind === currentKind;
+      await setJobMark(target, isRemoval ? null : kind);
+      showToast({
+        message: isRemoval ? REMOVED_MESSAGES[kind] : ADDED_MESSAGES[kind],
+        action: { label: 'Undo', onPress: () => setJobMark(target, currentKind ?? null) },
+      });
+    },
+    [setJobMark, showToast],
+  );
 }

@@ -4,6 +4,8 @@ import { useDerivedProfileFieldSync } from '../../data/derivedProfileFields';
 import { useDrafts } from '../../data/drafts';
 import { useFeedback } from '../../data/feedback';
 import { useInterviews, useSlots } from '../../data/interviews';
+import { useMediaDeletions } from '../../data/introVideo/mediaDeletions';
+import { useIntroVideo } from '../../data/introVideo/useIntroVideo';
 import { useCatalogue } from '../../data/jobs/catalogue';
 import { useJobMarks } from '../../data/jobs/jobMarks';
 import { useNotes } from '../../data/notes';
@@ -22,6 +24,9 @@ export function AccountSync(): null {
   useSalary();
   useDrafts();
   useNotes();
+  // An upload that ends on another screen needs the current video, in order to replace it.
+  useIntroVideo();
+  useMediaDeletions();
   useServerClock();
   useDerivedProfileFieldSync();
   useAnnouncement(useIsOffline() ? 'Offline' : undefined);

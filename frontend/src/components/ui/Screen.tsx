@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHideHomeSnapshot } from '../../contexts/LaunchContext';
 import { createThemedStyles } from '../../theme';
 import { RefreshControl } from './RefreshControl';
 import { ScreenFooter } from './screen/ScreenFooter';
@@ -33,6 +34,7 @@ export function Screen({
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
+  useHideHomeSnapshot();
   return (
     <View style={[styles.screen, !footer && { paddingBottom: bottomInset }]}>
       <ScreenHeader {...headerProps} />

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { CoreServices } from '../../services/core/types';
+import { getAccountKeyPrefix } from './storageKeys';
 
 /** Raise this only together with a migration: a value with another version reads as absent. */
 const FORMAT_VERSION = 1;
@@ -22,7 +23,7 @@ export async function openAccountStorage(
   { storage, crashReporter }: Pick<CoreServices, 'storage' | 'crashReporter'>,
   uid: string,
 ): Promise<AccountStorage> {
-  const keyPrefix = `account/${uid}/`;
+  const keyPrefix = getAccountKeyPrefix(uid);
   const jsonByKey = new Map<string, string | null>();
   let isClosed = false;
 

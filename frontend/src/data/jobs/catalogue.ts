@@ -10,7 +10,7 @@ import { OfflineError } from '../core/connection';
 import type { Connection } from '../core/connection';
 import type { Account } from '../session/account';
 import { createJobIndexServer } from './jobIndexServer';
-import { storeJobIndex } from './jobIndexStorage';
+import { readStoredJobIndex, storeJobIndex } from './jobIndexStorage';
 import { getCatalogue, syncJobIndex } from './jobIndexSync';
 import type { JobIndex, JobIndexServer } from './jobIndexSync';
 
@@ -30,13 +30,16 @@ function syncWhileOnline(connection: Connection, server: JobIndexServer, localIn
   });
 }
 
-/** Makes `storedIndex` available to the first render, as stale data. */
-export function restoreJobIndex(queryClient: QueryClient, storedIndex: JobIndex): void {
+/** Publishes the stored index as stale data, so that screens do not wait for the server. */
+async function restoreJobIndex(services: CoreServices, queryClient: QueryClient): Promise<JobIndex> {
+  const storedIndex = await readStoredJobIndex(services);
   if (storedIndex.length > 0) queryClient.setQueryData(QUERY_KEY, storedIndex, { updatedAt: 0 });
+  return storedIndex;
 }
 
 async function loadJobIndex(services: CoreServices, { cache, connection }: Account): Promise<JobIndex> {
-  const localIndex = cache.queryClient.getQueryData<JobIndex>(QUERY_KEY) ?? [];
+  const { queryClient } = cache;
+  const localIndex = queryClient.getQueryData<JobIndex>(QUERY_KEY) ?? (await restoreJobIndex(services, queryClient));
   const server = createJobIndexServer(services.firebase.firestore, services.crashReporter);
   const index = await syncWhileOnline(connection, server, localIndex);
   void storeJobIndex(services, index, localIndex);

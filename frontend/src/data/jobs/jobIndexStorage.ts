@@ -1,4 +1,4 @@
-import { buildJobRow, buildJobSummary, JOB_INDEX_SHARD_IDS } from '@rolelight/domain';
+import { buildJobRow, buildJobSummary, JOB_INDEX_SHARD_IDS, splitIntoChunks } from '@rolelight/domain';
 import type { Company, JobRow } from '@rolelight/domain';
 import { z } from 'zod';
 import type { CoreServices } from '../../services/core/types';
@@ -9,7 +9,9 @@ type StorageServices = Pick<CoreServices, 'storage' | 'crashReporter'>;
 /** A shard with another version reads as absent and is downloaded again. */
 const FORMAT_VERSION = 1;
 
-// The entries were validated on download. Validating each again would delay the first job card.
+const SHARD_COUNT_PER_READ = 8;
+
+// The entries were validated on download. Validating each again would slow every launch.
 const storedShardSchema = z.object({
   version: z.literal(FORMAT_VERSION),
   id: z.string(),
@@ -34,9 +36,8 @@ function parseShard(json: string): DecodedShard {
   return { id, revision, updatedAt, jobs: jobs.map((job) => buildJobSummary(job.id, job.row)), companies };
 }
 
-/** Never rejects: a corrupt or unreadable shard is left out. */
-export async function readStoredJobIndex({ storage, crashReporter }: StorageServices): Promise<JobIndex> {
-  const entries = await storage.multiGet(JOB_INDEX_SHARD_IDS.map(getStorageKey)).catch((error: unknown) => {
+async function readShards({ storage, crashReporter }: StorageServices, shardIds: string[]): Promise<JobIndex> {
+  const entries = await storage.multiGet(shardIds.map(getStorageKey)).catch((error: unknown) => {
     crashReporter.reportError(error);
     return [];
   });
@@ -48,6 +49,17 @@ export async function readStoredJobIndex({ storage, crashReporter }: StorageServ
       return [];
     }
   });
+}
+
+/** Never rejects: a corrupt or unreadable shard is left out. */
+export async function readStoredJobIndex(services: StorageServices): Promise<JobIndex> {
+  const shards: DecodedShard[] = [];
+  for (const shardIds of splitIntoChunks(JOB_INDEX_SHARD_IDS, SHARD_COUNT_PER_READ)) {
+    // Each chunk is parsed in a task of its own, so that rendering and touch events run in between.
+    await new Promise((resolve) => setTimeout(resolve));
+    shards.push(...(await readShards(services, shardIds)));
+  }
+  return shards;
 }
 
 /** Stores the difference between `index` and `previousIndex`. Never rejects. */

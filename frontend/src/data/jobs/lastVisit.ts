@@ -10,8 +10,12 @@ import { useCatalogue } from './catalogue';
 const VISIT_TIMEOUT_MS = 30 * MINUTE_MS;
 
 // The newest `postedAt` that each visit had. With clock times, an offline visit would count unloaded jobs as seen.
-const visitsSchema = z.object({ previousPostedAt: z.number(), currentPostedAt: z.number() }).nullable();
-type Visits = z.infer<typeof visitsSchema>;
+type Visits = { previousPostedAt: number; currentPostedAt: number } | null;
+
+// The stored value is read at launch, when the visit that it describes has become the previous one.
+const visitsSchema: z.ZodType<Visits> = z
+  .object({ currentPostedAt: z.number() })
+  .transform(({ currentPostedAt }) => ({ previousPostedAt: currentPostedAt, currentPostedAt }));
 
 function useVisits(): [Visits, (visits: Visits) => Promise<void>] {
   return useStoredValue('jobVisits', visitsSchema, null);

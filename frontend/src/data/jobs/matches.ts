@@ -1,5 +1,5 @@
 import { buildMatchCandidate, hasPrimarySkill, isMatch, rankJobs } from '@rolelight/domain';
-import type { MatchCandidate, ScoredJob } from '@rolelight/domain';
+import type { Catalogue, MatchCandidate, ScoredJob } from '@rolelight/domain';
 import { useMemo } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { useProfile } from '../profile';
@@ -23,9 +23,8 @@ export function useHasPrimarySkill(): boolean {
   return profile ? hasPrimarySkill(profile) : false;
 }
 
-/** Every open job that the candidate has not hidden, the best match first. Empty until the catalogue has loaded. */
-export function useRankedJobs(): ScoredJob[] {
-  const { data: catalogue } = useCatalogue();
+/** The jobs of `catalogue` that the candidate has not hidden, the best match first. */
+export function useRankedJobs(catalogue: Catalogue | undefined): ScoredJob[] {
   const candidate = useMatchCandidate();
   const markKindsByJobId = useJobMarkKinds();
   const rankedJobs = useMemo(() => (catalogue ? rankJobs(catalogue, candidate) : []), [catalogue, candidate]);
@@ -36,8 +35,8 @@ export function useRankedJobs(): ScoredJob[] {
 }
 
 /** The jobs that Home lists, before search and filters. */
-export function useMatchedJobs(): ScoredJob[] {
-  const rankedJobs = useRankedJobs();
+export function useMatchedJobs(catalogue: Catalogue | undefined): ScoredJob[] {
+  const rankedJobs = useRankedJobs(catalogue);
   const canMatch = useHasPrimarySkill();
   return useMemo(() => (canMatch ? rankedJobs.filter(isMatch) : []), [rankedJobs, canMatch]);
 }
@@ -45,6 +44,6 @@ export function useMatchedJobs(): ScoredJob[] {
 /** Undefined until the catalogue has loaded. */
 export function useMatchCount(): number | undefined {
   const { data: catalogue } = useCatalogue();
-  const matchedJobs = useMatchedJobs();
+  const matchedJobs = useMatchedJobs(catalogue);
   return catalogue && matchedJobs.length;
 }

@@ -6,7 +6,7 @@ import { useMatchCandidate, useRankedJobs } from './matches';
 
 export function useSkillInsights(): SkillInsight[] {
   const { data: catalogue } = useCatalogue();
-  const rankedJobs = useRankedJobs();
+  const rankedJobs = useRankedJobs(catalogue);
   const candidate = useMatchCandidate();
   return useMemo(
     () => (catalogue ? findSkillInsights(catalogue, rankedJobs, candidate) : []),
@@ -15,7 +15,7 @@ export function useSkillInsights(): SkillInsight[] {
 }
 
 export function useLiftedJobs(skillName: string): LiftedJob[] {
-  const rankedJobs = useRankedJobs();
+  const rankedJobs = useRankedJobs(useCatalogue().data);
   const candidate = useMatchCandidate();
   return useMemo(
     () => groupLiftedJobs(rankedJobs, candidate).get(normalizeName(skillName)) ?? [],

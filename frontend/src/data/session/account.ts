@@ -5,8 +5,6 @@ import { openConnection } from '../core/connection';
 import type { Connection } from '../core/connection';
 import { createResourceCache } from '../core/resourceCache';
 import type { ResourceCache } from '../core/resourceCache';
-import { restoreJobIndex } from '../jobs/catalogue';
-import { readStoredJobIndex } from '../jobs/jobIndexStorage';
 import { createEditQueue } from '../queue/editQueue';
 import type { EditQueue } from '../queue/editQueue';
 import { createFirestoreServer } from '../queue/firestoreServer';
@@ -24,10 +22,9 @@ export interface Account {
 export async function openAccount(services: CoreServices, uid: string): Promise<Account> {
   const { firebase, crashReporter, generateId, getCurrentTime } = services;
   const context = { uid, firestore: firebase.firestore, crashReporter };
-  const [storage, jobIndex] = await Promise.all([openAccountStorage(services, uid), readStoredJobIndex(services)]);
+  const storage = await openAccountStorage(services, uid);
   const connection = openConnection(context, services, storage);
   const cache = createResourceCache(context, storage, connection);
-  restoreJobIndex(cache.queryClient, jobIndex);
   const queue = createEditQueue({
     storage,
     server: createFirestoreServer(firebase, uid, connection),

@@ -12,7 +12,7 @@ import type { StackScreenProps } from '../../navigation/types';
 
 export function AllJobsScreen({ navigation, route }: StackScreenProps<'AllJobs'>): ReactElement {
   const catalogueQuery = useCatalogue();
-  const rankedJobs = useRankedJobs();
+  const rankedJobs = useRankedJobs(catalogueQuery.data);
   const { search, inputProps } = useJobSearch(rankedJobs, route.params?.searchText);
   const hasJobs = rankedJobs.length > 0;
   return (

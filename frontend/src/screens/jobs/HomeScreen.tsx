@@ -5,46 +5,45 @@ import type { ReactElement } from 'react';
 import { JobSearchField } from '../../components/jobs/search/JobSearchField';
 import { JobSearchResults } from '../../components/jobs/search/JobSearchResults';
 import { formatResultCount, useJobSearch } from '../../components/jobs/search/useJobSearch';
+import { HomeSnapshotWriter } from '../../components/launch/HomeSnapshotWriter';
 import { RefreshableContent } from '../../components/lists/RefreshableContent';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { IconButton } from '../../components/ui/IconButton';
 import { QueryStateView } from '../../components/ui/QueryStateView';
 import { Screen } from '../../components/ui/Screen';
 import { useCatalogue, useRefreshStaleCatalogue } from '../../data/jobs/catalogue';
 import { useIsNewJob, useRecordVisit } from '../../data/jobs/lastVisit';
 import { useHasPrimarySkill, useMatchedJobs } from '../../data/jobs/matches';
+import { useSnapshotCatalogue } from '../../data/launch/useSnapshotCatalogue';
 import type { TabScreenProps } from '../../navigation/types';
+import { buildHomeHeader } from './buildHomeHeader';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const catalogueQuery = useCatalogue();
+  const storedSnapshot = useSnapshotCatalogue();
+  const snapshot = catalogueQuery.isPending ? storedSnapshot : undefined;
   const hasPrimarySkill = useHasPrimarySkill();
-  const matchedJobs = useMatchedJobs();
+  const matchedJobs = useMatchedJobs(catalogueQuery.data ?? snapshot?.catalogue);
   const { search, inputProps } = useJobSearch(matchedJobs);
   const isNewJob = useIsNewJob();
   useRecordVisit();
   useFocusEffect(useRefreshStaleCatalogue());
 
   const newJobCount = useMemo(() => search.results.filter(({ job }) => isNewJob(job)).length, [search, isNewJob]);
-  const subtitle = formatResultCount(search, 'match', 'matches') + (newJobCount > 0 ? ` · ${newJobCount} new` : '');
+  const counts = formatResultCount(search, 'match', 'matches') + (newJobCount > 0 ? ` · ${newJobCount} new` : '');
   const hasMatches = matchedJobs.length > 0;
+  // The snapshot's few jobs cannot show that a list is empty.
+  const awaitedQueries = snapshot && search.results.length > 0 ? [] : [catalogueQuery];
+  const headerProps = buildHomeHeader({
+    subtitle: hasMatches ? (snapshot?.subtitle ?? counts) : undefined,
+    searchField: hasMatches && <JobSearchField {...inputProps} />,
+    onOpenSavedJobs: () => navigation.navigate('SavedJobs'),
+  });
 
   return (
-    <Screen
-      title="Matched jobs"
-      subtitle={hasMatches ? subtitle : undefined}
-      headerRight={
-        <IconButton
-          icon="bookmark-outline"
-          label="Saved and hidden jobs"
-          color="onHeader"
-          onPress={() => navigation.navigate('SavedJobs')}
-        />
-      }
-      headerBottom={hasMatches && <JobSearchField {...inputProps} />}
-      isScrollable={false}
-    >
+    <Screen {...headerProps} isScrollable={false}>
+      {catalogueQuery.data && <HomeSnapshotWriter search={search} />}
       {hasPrimarySkill ? (
-        <QueryStateView queries={[catalogueQuery]} errorTitle="Couldn't load jobs">
+        <QueryStateView queries={awaitedQueries} errorTitle="Couldn't load jobs">
           {() =>
             hasMatches ? (
               <JobSearchResults search={search} hasExploreLinks />

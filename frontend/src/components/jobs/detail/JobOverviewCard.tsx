@@ -20,7 +20,7 @@ export function JobOverviewCard({ job }: { job: CatalogueJob }): ReactElement {
   return (
     <Card>
       <Row gap="md" align="flex-start">
-        <CompanyLogo companyId={job.companyId} name={job.company.name} />
+        <CompanyLogo name={job.company.name} logoUrl={job.company.logoUrl} />
         <Stack flex={1} gap="xxs">
           <Text role="heading" variant="cardTitle" selectable>
             {job.title}

@@ -1,7 +1,8 @@
-import type { ApplicationStatus, MatchCandidate, ScoredJob } from '@rolelight/domain';
+import type { CatalogueJob } from '@rolelight/domain';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { JobCardContent } from '../../../data/jobs/cardContent';
 import { WORK_MODE_LABELS } from '../../../formatting/jobs';
 import { formatCompactSalaryRange } from '../../../formatting/salary';
 import { spacing } from '../../../theme';
@@ -13,18 +14,15 @@ import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { JobLocation } from '../JobLocation';
-import { getMarkTarget, useToggleJobMark } from '../useToggleJobMark';
 import { JobCardHeader } from './JobCardHeader';
 import { JobCardSkills } from './JobCardSkills';
 
-interface JobCardProps extends ScoredJob {
-  candidate: MatchCandidate;
-  isNew: boolean;
-  isSaved: boolean;
-  applicationStatus?: ApplicationStatus;
+interface JobCardProps extends JobCardContent {
   /** A highlighted last line, such as the score with one more skill. */
   highlight?: string;
+  getCurrentTime: () => number;
   onOpen: (jobId: string) => void;
+  onToggleSaved: (job: CatalogueJob, isSaved: boolean) => void;
 }
 
 function buildAccessibleName({ job, score, isNew, applicationStatus, highlight }: JobCardProps): string {
@@ -44,14 +42,14 @@ function buildAccessibleName({ job, score, isNew, applicationStatus, highlight }
 }
 
 export const JobCard = memo(function JobCard(props: JobCardProps): ReactElement {
-  const { job, score, candidate, isNew, isSaved, applicationStatus, highlight, onOpen } = props;
-  const toggleJobMark = useToggleJobMark();
+  const { job, score, candidate, isNew, isSaved, applicationStatus, highlight, getCurrentTime, onOpen, onToggleSaved } =
+    props;
   const salaryRange = formatCompactSalaryRange(job);
   // The save button is a sibling of the card, because screen readers cannot reach a button inside a button.
   return (
     <View>
       <Card testID="job-card" gap="sm" aria-label={buildAccessibleName(props)} onPress={() => onOpen(job.id)}>
-        <JobCardHeader job={job} score={score} isNew={isNew} />
+        <JobCardHeader job={job} score={score} isNew={isNew} now={getCurrentTime()} />
         <Row wrap gap="md" style={styles.facts}>
           <JobLocation job={job} numberOfLines={1} />
           {salaryRange && (
@@ -76,7 +74,7 @@ export const JobCard = memo(function JobCard(props: JobCardProps): ReactElement 
         label={isSaved ? 'Unsave this job' : 'Save this job'}
         size="md"
         color={isSaved ? 'accent' : 'textMuted'}
-        onPress={() => toggleJobMark(getMarkTarget(job), 'saved', isSaved ? 'saved' : undefined)}
+        onPress={() => onToggleSaved(job, isSaved)}
         style={styles.saveButton}
       />
     </View>

@@ -1,6 +1,5 @@
 import type { ScoredJob } from '@rolelight/domain';
 import type { ReactElement } from 'react';
-import { useServices } from '../../../contexts/ServicesContext';
 import { formatTimeAgo } from '../../../formatting/dates';
 import { NO_BREAK_SPACE } from '../../../formatting/text';
 import { Row } from '../../ui/Row';
@@ -9,12 +8,16 @@ import { Text } from '../../ui/Text';
 import { CompanyLogo } from '../CompanyLogo';
 import { MatchScoreRing } from '../MatchScoreRing';
 
-export function JobCardHeader({ job, score, isNew }: ScoredJob & { isNew: boolean }): ReactElement {
-  const { getCurrentTime } = useServices();
-  const postedAgo = formatTimeAgo(job.postedAt, getCurrentTime()).replaceAll(' ', NO_BREAK_SPACE);
+interface JobCardHeaderProps extends ScoredJob {
+  isNew: boolean;
+  now: number;
+}
+
+export function JobCardHeader({ job, score, isNew, now }: JobCardHeaderProps): ReactElement {
+  const postedAgo = formatTimeAgo(job.postedAt, now).replaceAll(' ', NO_BREAK_SPACE);
   return (
     <Row gap="md" align="flex-start">
-      <CompanyLogo companyId={job.companyId} name={job.company.name} />
+      <CompanyLogo name={job.company.name} logoUrl={job.company.logoUrl} />
       <Stack flex={1} gap="xxs">
         {isNew && (
           <Text variant="label" color="warning">

@@ -1,39 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ScoredJob } from '@rolelight/domain';
-import { useCallback, useMemo } from 'react';
+import type { CatalogueJob, ScoredJob } from '@rolelight/domain';
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
-import { useApplications } from '../../../data/applications';
-import { useJobMarkKinds } from '../../../data/jobs/jobMarks';
-import { useIsNewJob } from '../../../data/jobs/lastVisit';
-import { useMatchCandidate } from '../../../data/jobs/matches';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useBuildCardContent } from '../../../data/jobs/cardContent';
+import { getMarkTarget, useToggleJobMark } from '../useToggleJobMark';
 import { JobCard } from './JobCard';
 
 /** Reads the candidate's data once for a whole list, so that a change re-renders only the cards it affects. */
 export function useJobCardRenderer(): (scoredJob: ScoredJob, highlight?: string) => ReactElement {
   const navigation = useNavigation();
-  const candidate = useMatchCandidate();
-  const markKindsByJobId = useJobMarkKinds();
-  const isNewJob = useIsNewJob();
-  const { data: applications } = useApplications();
-  const statusesByJobId = useMemo(
-    () => new Map(applications?.map(({ jobId, status }) => [jobId, status])),
-    [applications],
-  );
+  const { getCurrentTime } = useServices();
+  const buildCardContent = useBuildCardContent();
+  const toggleJobMark = useToggleJobMark();
   const openJob = useCallback((jobId: string) => navigation.navigate('JobDetail', { jobId }), [navigation]);
+  const toggleSaved = useCallback(
+    (job: CatalogueJob, isSaved: boolean) => toggleJobMark(getMarkTarget(job), 'saved', isSaved ? 'saved' : undefined),
+    [toggleJobMark],
+  );
 
   return useCallback(
-    ({ job, score }, highlight) => (
+    (scoredJob, highlight) => (
       <JobCard
-        job={job}
-        score={score}
-        candidate={candidate}
-        isNew={isNewJob(job)}
-        isSaved={markKindsByJobId.get(job.id) === 'saved'}
-        applicationStatus={statusesByJobId.get(job.id)}
+        {...buildCardContent(scoredJob)}
         highlight={highlight}
+        getCurrentTime={getCurrentTime}
         onOpen={openJob}
+        onToggleSaved={toggleSaved}
       />
     ),
-    [candidate, isNewJob, markKindsByJobId, statusesByJobId, openJob],
+    [buildCardContent, getCurrentTime, openJob, toggleSaved],
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { MIN_MATCH_SCORE } from '@rolelight/domain';
 import type { ReactElement } from 'react';
 import { createThemedStyles, spacing } from '../../../theme';
@@ -8,21 +7,32 @@ import type { IconName } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 
-export function ExploreLinks({ searchText }: { searchText: string }): ReactElement {
-  const navigation = useNavigation();
+const MAX_PRECEDING_CARD_COUNT = 3;
+
+/** Returns the index of the card that the links follow: near the top, but without displacing the best matches. */
+export function getExploreLinksIndex(cardCount: number): number {
+  return Math.min(cardCount, MAX_PRECEDING_CARD_COUNT) - 1;
+}
+
+interface ExploreLinksProps {
+  onOpenAllJobs: () => void;
+  onOpenSkillInsights: () => void;
+}
+
+export function ExploreLinks({ onOpenAllJobs, onOpenSkillInsights }: ExploreLinksProps): ReactElement {
   return (
     <Row gap="md" align="stretch">
       <LinkTile
         icon="albums-outline"
         title="All jobs"
         subtitle={`Also those that score below ${MIN_MATCH_SCORE}`}
-        onPress={() => navigation.navigate('AllJobs', { searchText })}
+        onPress={onOpenAllJobs}
       />
       <LinkTile
         icon="trending-up"
         title="Skills to learn"
         subtitle="See what lifts your scores most"
-        onPress={() => navigation.navigate('SkillInsights')}
+        onPress={onOpenSkillInsights}
       />
     </Row>
   );

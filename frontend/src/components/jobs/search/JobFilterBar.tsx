@@ -1,23 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
 import { countActiveFilters, EMPTY_JOB_FILTERS, searchJobs } from '@rolelight/domain';
 import type { JobFilters } from '@rolelight/domain';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFilteredJobs, useJobFilters } from '../../../data/jobs/jobFilters';
+import { useProfileFields } from '../../../data/profile';
+import { useSalary } from '../../../data/salary';
 import { formatCount } from '../../../formatting/text';
-import { spacing } from '../../../theme';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
+import { useToast } from '../../ui/ToastProvider';
+import { JobFilterChips } from './JobFilterChips';
 import { JobFilterForm } from './JobFilterForm';
-import { QuickFilterChips } from './QuickFilterChips';
 import type { JobSearch } from './useJobSearch';
 
 export function JobFilterBar({ search }: { search: JobSearch }): ReactElement {
+  const navigation = useNavigation();
+  const { showToast } = useToast();
+  const { preferredWorkModes } = useProfileFields();
+  const expectedSalary = useSalary().data?.expectedSalary ?? null;
   const [filters, setFilters] = useJobFilters();
   const [draftFilters, setDraftFilters] = useState<JobFilters | null>(null);
-  const filterCount = countActiveFilters(filters);
+
+  function applyChipFilters(newFilters: JobFilters): void {
+    const isSalaryFilterAdded = newFilters.meetsSalary && !filters.meetsSalary;
+    if (expectedSalary !== null || !isSalaryFilterAdded) {
+      void setFilters(newFilters);
+      return;
+    }
+    showToast({
+      message: 'This filter needs your expected salary',
+      action: { label: 'Add it', onPress: () => navigation.navigate('EditProfileSection', { section: 'preferences' }) },
+    });
+  }
 
   function applyFilters(newFilters: JobFilters): void {
     void setFilters(newFilters);
@@ -25,32 +42,13 @@ export function JobFilterBar({ search }: { search: JobSearch }): ReactElement {
   }
 
   return (
-    <Row gap="none">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        <Chip
-          icon="options-outline"
-          label={filterCount === 0 ? 'Filters' : `Filters · ${filterCount}`}
-          aria-label={filterCount === 0 ? 'Filters' : `Filters, ${filterCount} active`}
-          selected={filterCount > 0}
-          onPress={() => setDraftFilters(filters)}
-        />
-        <QuickFilterChips />
-      </ScrollView>
-      {filterCount > 0 && (
-        <Button
-          variant="ghost"
-          size="compact"
-          label="Clear"
-          aria-label="Clear filters"
-          onPress={() => setFilters(EMPTY_JOB_FILTERS)}
-          style={styles.clearButton}
-        />
-      )}
+    <>
+      <JobFilterChips
+        filters={filters}
+        preferredModes={preferredWorkModes}
+        onChange={applyChipFilters}
+        onOpenSheet={() => setDraftFilters(filters)}
+      />
       <Sheet
         title="Filters"
         isVisible={draftFilters !== null}
@@ -68,7 +66,7 @@ export function JobFilterBar({ search }: { search: JobSearch }): ReactElement {
       >
         {draftFilters && <JobFilterForm filters={draftFilters} onChange={setDraftFilters} />}
       </Sheet>
-    </Row>
+    </>
   );
 }
 
@@ -89,8 +87,4 @@ function FilterSheetFooter({ search, draftFilters, onReset, onApply }: FilterShe
   );
 }
 
-const styles = StyleSheet.create({
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  clearButton: { marginLeft: spacing.sm, marginRight: spacing.md },
-  applyButton: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ applyButton: { flexGrow: 1 } });

@@ -8,12 +8,9 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Stack } from '../../ui/Stack';
 import { JobList } from '../list/JobList';
 import { useJobCardRenderer } from '../list/useJobCardRenderer';
-import { ExploreLinks } from './ExploreLinks';
+import { ExploreLinks, getExploreLinksIndex } from './ExploreLinks';
 import { JobFilterBar } from './JobFilterBar';
 import type { JobSearch } from './useJobSearch';
-
-/** The links follow the third card: near the top of any list, and without displacing the best matches. */
-const EXPLORE_LINKS_INDEX = 2;
 
 interface JobSearchResultsProps {
   search: JobSearch;
@@ -24,16 +21,22 @@ interface JobSearchResultsProps {
 export const JobSearchResults = memo(function JobSearchResults(props: JobSearchResultsProps): ReactElement {
   const { search, hasExploreLinks } = props;
   const { results, searchText, filters } = search;
+  const navigation = useNavigation();
   const renderJobCard = useJobCardRenderer();
-  const linksIndex = hasExploreLinks ? Math.min(EXPLORE_LINKS_INDEX, results.length - 1) : null;
+  const linksIndex = hasExploreLinks ? getExploreLinksIndex(results.length) : null;
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<ScoredJob>) => (
       <Stack>
         {renderJobCard(item)}
-        {index === linksIndex && <ExploreLinks searchText={searchText} />}
+        {index === linksIndex && (
+          <ExploreLinks
+            onOpenAllJobs={() => navigation.navigate('AllJobs', { searchText })}
+            onOpenSkillInsights={() => navigation.navigate('SkillInsights')}
+          />
+        )}
       </Stack>
     ),
-    [renderJobCard, linksIndex, searchText],
+    [renderJobCard, linksIndex, navigation, searchText],
   );
   return (
     <>

@@ -1,6 +1,6 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTheme } from './useTheme';
+import { useTheme } from '../theme';
 
 /** The `theme` of NavigationContainer, which colours the area behind a screen during transitions. */
 export function useNavigationTheme(): NavigationTheme {
