@@ -20,3 +20,9 @@ export function groupItems<Item, Key>(items: Iterable<Item>, getKey: (item: Item
   }
   return groups;
 }
+
+export function sortByText<Item>(items: readonly Item[], getText: (item: Item) => string): Item[] {
+  // On Hermes, localeCompare creates a native collator for each comparison.
+  const collator = new Intl.Collator('en');
+  return [...items].sort((first, second) => collator.compare(getText(first), getText(second)));
+}

@@ -1,4 +1,4 @@
-export { groupItems, splitIntoChunks } from './arrays';
+export { groupItems, sortByText, splitIntoChunks } from './arrays';
 export { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './durations';
 export { IN_FILTER_MAX_VALUE_COUNT } from './firestoreLimits';
 export { foldText } from './foldText';

@@ -1,6 +1,7 @@
 import { getCountryDataList } from 'countries-list';
 import { getCurrency } from 'countries-list/currencies';
 import { getCountryCallingCode, isSupportedCountry } from 'libphonenumber-js/min';
+import { sortByText } from '../common';
 
 export interface Country {
   /** ISO 3166-1 alpha-2. */
@@ -17,12 +18,6 @@ export interface Currency {
   symbol: string;
 }
 
-function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
-  // On Hermes, localeCompare creates a native collator for each comparison.
-  const collator = new Intl.Collator('en');
-  return items.sort((first, second) => collator.compare(first.name, second.name));
-}
-
 /** Returns undefined for a region that has no phone numbering plan. */
 export function getCallingCode(countryCode: string): string | undefined {
   return isSupportedCountry(countryCode) ? getCountryCallingCode(countryCode) : undefined;
@@ -34,13 +29,13 @@ export function listCountries(): Country[] {
     const callingCode = getCallingCode(code);
     return callingCode ? { code, name, alternativeNames: [native, ...alias], callingCode } : [];
   });
-  return sortByName(countries);
+  return sortByText(countries, (country) => country.name);
 }
 
 /** Returns each country's main currency, by name. ISO 4217 also lists funds and metals, in which nobody is paid. */
 export function listCurrencies(): Currency[] {
   const codes = new Set(getCountryDataList().flatMap((country) => country.currency.slice(0, 1)));
-  return sortByName([...codes].map(getCurrency));
+  return sortByText([...codes].map(getCurrency), (currency) => currency.name);
 }
 
 /** Falls back to USD when the device reports no known region. */

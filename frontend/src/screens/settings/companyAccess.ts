@@ -1,4 +1,4 @@
-import { groupItems, isApplicationActive, type Application } from '@rolelight/domain';
+import { groupItems, isApplicationActive, sortByText, type Application } from '@rolelight/domain';
 import type { Edit } from '../../data/queue/edit';
 
 export interface CompanyAccess {
@@ -14,7 +14,8 @@ export function listCompaniesWithAccess(applications: Application[], pendingEdit
   const grantingApplications = applications.filter(
     (application) => isApplicationActive(application) || pendingIds.has(application.id),
   );
-  return [...groupItems(grantingApplications, (application) => application.companyId)]
-    .map(([companyId, group]) => ({ companyId, companyName: group[0]?.companyName ?? '', applications: group }))
-    .sort((left, right) => left.companyName.localeCompare(right.companyName));
+  const companies = [...groupItems(grantingApplications, (application) => application.companyId)].map(
+    ([companyId, group]) => ({ companyId, companyName: group[0]?.companyName ?? '', applications: group }),
+  );
+  return sortByText(companies, (company) => company.companyName);
 }

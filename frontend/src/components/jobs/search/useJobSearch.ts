@@ -2,7 +2,7 @@ import { countActiveFilters, EMPTY_JOB_FILTERS, getSearchTexts, searchJobs } fro
 import type { JobFilters, ScoredJob } from '@rolelight/domain';
 import { useEffect, useMemo, useState } from 'react';
 import { useFilteredJobs, useJobFilters } from '../../../data/jobs/jobFilters';
-import { formatCount } from '../../../formatting/text';
+import { formatCount, formatNumber } from '../../../formatting/text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 
 const DEBOUNCE_DELAY_MS = 150;
@@ -63,5 +63,5 @@ export function useJobSearch(
 /** `48 matches`, or `12 of 48 matches` while the search is active. */
 export function formatResultCount(search: JobSearch, singular: string, plural?: string): string {
   const sourceCount = formatCount(search.sourceJobs.length, singular, plural);
-  return search.isActive ? `${search.results.length.toLocaleString('en-US')} of ${sourceCount}` : sourceCount;
+  return search.isActive ? `${formatNumber(search.results.length)} of ${sourceCount}` : sourceCount;
 }
