@@ -158,6 +158,13 @@ service cloud.firestore {
           && isOwnApplicationId(request.resource.data.applicationId);
       }
 
+      // A device whose session has ended learns of the account's deletion from the absence of its own probe.
+      // Any id but that random one is absent too, whether or not the account exists.
+      match /deletionProbes/{probeId} {
+        allow get: if resource == null;
+        allow create, update: if canWriteAs(uid) && request.resource.data.size() == 0;
+      }
+
       match /drafts/{formKey} {
         allow create, update: if canWriteAs(uid)
           && hasExactKeys(request.resource.data, ['valuesJson'])

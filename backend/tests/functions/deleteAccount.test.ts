@@ -33,7 +33,7 @@ describe('deleting an account with 600 applications', () => {
   });
 
   it('leaves no uid, name, e-mail address or phone number outside the marker', async () => {
-    expect(previousPaths).toHaveLength(1217);
+    expect(previousPaths).toHaveLength(1218);
     expect(await findPaths(account)).toEqual([`accountDeletions/${account.uid}`]);
   });
 

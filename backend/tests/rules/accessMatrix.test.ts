@@ -36,6 +36,7 @@ const ACCESS_MATRIX = [
   { name: 'salaries', readers: OWNER_AND_COMPANY, writers: OWNER, deleters: NOBODY, listers: NOBODY },
   { name: 'introVideos', readers: OWNER_AND_COMPANY, writers: OWNER, deleters: OWNER, listers: NOBODY },
   { name: 'accessGrants', readers: OWNER, writers: OWNER, deleters: OWNER, listers: OWNER },
+  { name: 'deletionProbes', readers: OWNER, writers: OWNER, deleters: OWNER, listers: OWNER },
   { name: 'drafts', readers: OWNER, writers: OWNER, deleters: OWNER, listers: OWNER },
   { name: 'jobMarks', readers: OWNER, writers: OWNER, deleters: OWNER, listers: OWNER },
   { name: 'mediaDeletions', readers: OWNER, writers: OWNER, deleters: OWNER, listers: OWNER },
@@ -66,11 +67,13 @@ async function createTargets(uid, application) {
   const feedback = await createFeedback(interview);
   await writeRecord('criterionScores', { id: feedback.id, feedbackId: feedback.id });
   await writeRecord('introVideos', { id: interview.id, ...buildIntroVideoDocument(uid, Date.now()) });
+  await writeRecord(`profiles/${uid}/deletionProbes`, { id: 'probe' });
   return {
     profiles: [`profiles/${uid}`, { city: 'Leeds', updatedAt: serverTimestamp() }],
     salaries: [`salaries/${uid}`, SALARY_DOCUMENT],
     introVideos: [`introVideos/${interview.id}`, { status: 'failed' }],
     accessGrants: [`profiles/${uid}/accessGrants/${application.companyId}`, { applicationId: application.id }],
+    deletionProbes: [`profiles/${uid}/deletionProbes/probe`, {}],
     drafts: [`profiles/${uid}/drafts/basics`, { valuesJson: '{}' }],
     jobMarks: [`profiles/${uid}/jobMarks/${application.jobId}`, JOB_MARK_DOCUMENT],
     mediaDeletions: [`profiles/${uid}/mediaDeletions/video`, { mediaPublicId: 'video.mp4' }],

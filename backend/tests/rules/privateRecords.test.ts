@@ -75,6 +75,12 @@ describe.each([
       ["another candidate's application", 'denied', { applicationId: 'other_job' }],
     ],
   },
+  {
+    name: 'a deletion probe',
+    path: `profiles/${uid}/deletionProbes/probe`,
+    document: {},
+    cases: [['no fields', 'allowed', {}]],
+  },
   { name: 'an unknown settings document', path: `profiles/${uid}/settings/plan`, document: {}, cases: [] },
   { name: 'an unknown subcollection', path: `profiles/${uid}/roles/company`, document: {}, cases: [] },
 ])('writing $name', ({ path, document, cases }) => {

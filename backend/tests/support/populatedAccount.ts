@@ -16,6 +16,7 @@ const generateLetters = () =>
 
 async function writePrivateRecords(uid, { id: applicationId, companyId, jobId }) {
   await writeRecord(`profiles/${uid}/accessGrants`, { id: companyId, applicationId });
+  await writeRecord(`profiles/${uid}/deletionProbes`, { id: randomUUID() });
   await writeRecord(`profiles/${uid}/drafts`, { id: 'basics', valuesJson: '{}' });
   await writeRecord(`profiles/${uid}/jobMarks`, { id: jobId, kind: 'saved' });
   await writeRecord(`profiles/${uid}/notes`, { id: applicationId, text: 'Ask about on-call.' });

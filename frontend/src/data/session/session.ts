@@ -4,11 +4,12 @@ import type { StoreApi } from 'zustand';
 import type { Services } from '../../services/types';
 import { hasDeletionMarker } from '../accountDeletion';
 import { deleteIntroVideoFiles } from '../introVideo/draftFiles';
-import { hasVideoDraft, VIDEO_DRAFT_STORAGE_KEY } from '../introVideo/draftStore';
+import { VIDEO_DRAFT_STORAGE_KEY } from '../introVideo/draftStore';
 import { clearNotifications } from '../notifications/syncNotifications';
-import { QUEUE_STORAGE_KEY } from '../queue/editQueue';
 import { closeAccount, openAccount } from './account';
 import type { Account } from './account';
+import { createDeletionProbe } from './deletionProbe';
+import { listRetainedKeys, removeDataOfDeletedAccounts } from './retainedData';
 
 const LAST_UID_KEY = 'session/lastUid';
 const PENDING_SIGN_OUT_KEY = 'session/pendingSignOut';
@@ -24,13 +25,6 @@ export interface Session {
   start(): () => void;
   /** Also removes the account's data from the device, unsent edits included. */
   signOut(): Promise<void>;
-}
-
-function listUnsentDataKeys({ queue, storage }: Account): string[] {
-  const keys = [];
-  if (queue.store.getState().pendingEdits.length > 0) keys.push(QUEUE_STORAGE_KEY);
-  if (hasVideoDraft(storage)) keys.push(VIDEO_DRAFT_STORAGE_KEY);
-  return keys;
 }
 
 export function createSession(services: Services): Session {
@@ -80,15 +74,23 @@ export function createSession(services: Services): Session {
     if (await storage.getItem(PENDING_SIGN_OUT_KEY)) await signOutAccount();
   }
 
-  async function handleAuthChange(): Promise<void> {
+  async function switchToCurrentUser(): Promise<void> {
     // The event's own user may have signed out while this transition waited.
     const uid = firebase.auth.currentUser?.uid;
     const { account } = store.getState();
     if (account && account.uid === uid) return;
     // The session expired without a sign-out, so unsent edits and recordings wait for the next sign-in.
-    if (account) await endSession(account, hasDeletionMarker(account) ? [] : listUnsentDataKeys(account));
+    if (account) await endSession(account, hasDeletionMarker(account) ? [] : listRetainedKeys(account));
     if (uid) await beginSession(uid);
     store.setState({ isRestoring: false });
+  }
+
+  async function handleAuthChange(): Promise<void> {
+    await switchToCurrentUser();
+    // Not awaited: both wait for the network, which would block the next transition.
+    const { account } = store.getState();
+    if (account) void createDeletionProbe(services, account);
+    removeDataOfDeletedAccounts(services).catch(crashReporter.reportError);
   }
 
   return {
