@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { deleteApp, getApps } from 'firebase/app';
 import { randomUUID } from 'node:crypto';
+import { deleteAbandonedUploads } from '../backend/src/media/abandonedUploads';
 import { connectTestClient } from '../dev/src/emulators/connectTestClient';
 import {
   createApplication,
@@ -8,12 +9,13 @@ import {
   createCompanyUser,
   createIntroVideo,
   createJob,
+  createUnpublishedVideo,
   getAdminFirestore,
   type TestUser,
 } from '../dev/src/fixtures';
 import { copyBlob, createBlobFiles, readBlob } from '../dev/src/services/introVideo/blobFiles';
 import { createFakeMediaStore, createMediaFaults } from '../dev/src/services/introVideo/fakeMediaStore';
-import { buildMediaPublicId, deleteAccountContract, signMediaUrlContract } from '@rolelight/domain';
+import { buildMediaPublicId, DAY_MS, deleteAccountContract, signMediaUrlContract } from '@rolelight/domain';
 import { callFunction } from '../frontend/src/services/core/callFunction';
 import type { MediaStore } from '../frontend/src/services/introVideo/mediaStore';
 import { createS3MediaStore, type FileTransport } from '../frontend/src/services/introVideo/s3MediaStore';
@@ -197,6 +199,16 @@ test.describe('the private bucket', () => {
     const store = await openS3Store(await createCompanyUser(randomUUID()));
 
     await expect(store.getPlaybackUrl(mediaPublicId)).rejects.toThrow('reason media-access-denied');
+  });
+
+  test('loses the file of an abandoned upload and keeps the published one', async () => {
+    const { candidate, mediaPublicId } = await publishVideo();
+    const { id } = await createUnpublishedVideo(candidate, { createdAt: Date.now() - 30 * DAY_MS });
+    await uploadContent(await openS3Store(candidate), buildMediaPublicId(candidate.uid, id), 'abandoned');
+
+    await deleteAbandonedUploads(getAdminFirestore(), Date.now() + 2 * DAY_MS);
+
+    await expect.poll(() => storageServer.listKeys(candidate.uid)).toEqual([mediaPublicId]);
   });
 
   test('loses every file of a deleted account and no other', async () => {

@@ -7,6 +7,11 @@ export {
   completeInterview,
 } from './interviews/functions';
 export { indexCompany, indexJob } from './jobs/functions';
-export { deleteLateUploads, signMediaUrl } from './media/functions';
+export {
+  deleteAbandonedUploadsOnSchedule as deleteAbandonedUploads,
+  deleteLateUploads,
+  deleteUnpublishedFileOnDeletion as deleteUnpublishedFile,
+  signMediaUrl,
+} from './media/functions';
 export { createRoomAccess } from './rooms/functions';
 export { acceptSlot, declineSlot } from './slots/functions';

@@ -28,7 +28,7 @@ export interface SigningOptions {
 export interface Bucket {
   signRequest(key: string, options: SigningOptions): Promise<SignedRequest>;
   listObjects(prefix: string): Promise<StoredObject[]>;
-  deleteObjects(objects: StoredObject[]): Promise<void>;
+  deleteObjects(objects: Pick<StoredObject, 'key'>[]): Promise<void>;
 }
 
 export function createBucket({ bucketUrl, ...credentials }: MediaConfig): Bucket {

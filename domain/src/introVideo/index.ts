@@ -16,3 +16,4 @@ export {
   type MediaRequest,
   type SignedRequest,
 } from './media';
+export { UNPUBLISHED_VIDEO_TTL_MS, VIDEO_RECORD_REUSE_MAX_AGE_MS } from './retention';

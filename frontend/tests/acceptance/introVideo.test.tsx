@@ -1,5 +1,5 @@
 import { createCandidate, getAdminFirestore, queryRecords, readRecord } from '@rolelight/dev/src/fixtures';
-import { introVideoSchema, profileSchema } from '@rolelight/domain';
+import { DAY_MS, introVideoSchema, profileSchema } from '@rolelight/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { deleteAccountElsewhere } from '../support/deleteAccountElsewhere';
 import { renderApp, type TestApp } from '../support/renderApp';
@@ -86,6 +86,20 @@ describe('the Intro Video step', () => {
 
     expect(await screen.findByText(/The app closed before the upload finished/)).toBeOnTheScreen();
     await waitForVideoStatuses(uid, ['failed']);
+  });
+
+  it('publishes a failed upload whose record the server has deleted as abandoned', async () => {
+    const { uid, app } = await openVideoStep();
+    app.services.videoControls.faults.nextUploadFault = 'drop';
+    await uploadClip(app);
+    await waitForVideoStatuses(uid, ['failed']);
+    const [{ id }] = await queryRecords('introVideos', { profileId: uid }, introVideoSchema);
+    app.clock.advanceTime(30 * DAY_MS);
+    await getAdminFirestore().doc(`introVideos/${id}`).delete();
+
+    await pressButton('Retry');
+
+    await waitForVideoStatuses(uid, ['ready']);
   });
 
   it('says that uploading needs a connection', async () => {

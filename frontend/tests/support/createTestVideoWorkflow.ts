@@ -13,6 +13,7 @@ export async function createTestVideoWorkflow() {
     storage: createMemoryStorage(),
     crashReporter: { reportError: jest.fn() },
     generateId: () => `id-${(idCount += 1)}`,
+    getCurrentTime: () => Date.now(),
   };
   const options = {
     uid: 'maya',

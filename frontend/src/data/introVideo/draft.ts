@@ -18,6 +18,8 @@ const clipSchema = z.object({
   originalFileName: z.string(),
   /** The id of the `introVideos` record, which exists from the first upload attempt on. */
   videoId: z.string(),
+  /** Device time of the attempt that created the record. Without it the record counts as old. */
+  recordCreatedAt: z.number().optional(),
   durationSec: z.int(),
 });
 

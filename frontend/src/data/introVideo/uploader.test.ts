@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@rolelight/domain';
 import { createTestVideoWorkflow } from '../../../tests/support/createTestVideoWorkflow';
 import type { IntroVideoWorkflow } from './workflow';
 
@@ -198,6 +199,39 @@ describe('a retry after a restart', () => {
     await runUpload(await restartWorkflow());
 
     expect(videoCompressor.compress).toHaveBeenCalledTimes(1);
+  });
+
+  it('reuses the record after 23 hours', async () => {
+    const { restartWorkflow, records } = await startStalledUpload();
+    const workflow = await restartWorkflow();
+    await jest.advanceTimersByTimeAsync(23 * HOUR_MS);
+
+    await runUpload(workflow);
+
+    expect(records.publishVideo).toHaveBeenCalledWith('id-2', expect.anything());
+  });
+
+  it('replaces the record after 24 hours', async () => {
+    const { restartWorkflow, records } = await startStalledUpload();
+    const workflow = await restartWorkflow();
+    await jest.advanceTimersByTimeAsync(24 * HOUR_MS);
+
+    await runUpload(workflow);
+
+    expect(records.removeUnpublishedVideo).toHaveBeenCalledWith('id-2');
+    expect(records.publishVideo).toHaveBeenCalledWith('id-3', expect.anything());
+  });
+
+  it('publishes a draft that was stored without recordCreatedAt under a new id', async () => {
+    const { restartWorkflow, records, storage } = await startStalledUpload();
+    await storage.setItem(
+      'account/maya/introVideoDraft',
+      '{"version":1,"value":{"clipId":"id-1","originalFileName":"original.mov","videoId":"id-2","durationSec":60,"status":"failed","failure":"stalled"}}',
+    );
+
+    await runUpload(await restartWorkflow());
+
+    expect(records.publishVideo).toHaveBeenCalledWith('id-3', expect.anything());
   });
 });
 

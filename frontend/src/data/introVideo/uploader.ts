@@ -1,3 +1,4 @@
+import { VIDEO_RECORD_REUSE_MAX_AGE_MS } from '@rolelight/domain';
 import { isUploadRunning } from './draft';
 import type { VideoDraft } from './draft';
 import type { DraftStore } from './draftStore';
@@ -9,6 +10,7 @@ export interface UploaderContext extends UploadContext {
   store: DraftStore;
   records: VideoRecords;
   generateId: () => string;
+  getCurrentTime: () => number;
   onUploadEnd: (status: UploadOutcome['status']) => void;
 }
 
@@ -26,7 +28,7 @@ export interface Uploader {
 }
 
 export function createUploader(context: UploaderContext): Uploader {
-  const { store, records, draftFiles, generateId, onUploadEnd } = context;
+  const { store, records, draftFiles, generateId, getCurrentTime, onUploadEnd } = context;
   let controller: AbortController | undefined;
 
   function saveDraft(draft: VideoDraft): void {
@@ -37,6 +39,18 @@ export function createUploader(context: UploaderContext): Uploader {
   function removeDraft(draft: VideoDraft): Promise<void> {
     store.setState({ draft: null, captureProblem: null });
     return draftFiles.deleteClip(draft);
+  }
+
+  function createRecord(draft: VideoDraft): VideoDraft {
+    void records.createVideo(draft.videoId, draft.durationSec);
+    return { ...draft, recordCreatedAt: getCurrentTime() };
+  }
+
+  /** The server deletes an old unpublished record and its file, so a late retry uses a new id. */
+  function replaceRecordIfOld(draft: VideoDraft): VideoDraft {
+    if (getCurrentTime() - (draft.recordCreatedAt ?? 0) < VIDEO_RECORD_REUSE_MAX_AGE_MS) return draft;
+    void records.removeUnpublishedVideo(draft.videoId);
+    return createRecord({ ...draft, videoId: generateId() });
   }
 
   async function endUpload(draft: VideoDraft, outcome: UploadOutcome): Promise<void> {
@@ -50,9 +64,9 @@ export function createUploader(context: UploaderContext): Uploader {
 
   return {
     async startUpload() {
-      const { draft } = store.getState();
-      if (!draft || isUploadRunning(draft)) return;
-      if (draft.status === 'preview') void records.createVideo(draft.videoId, draft.durationSec);
+      const { draft: idleDraft } = store.getState();
+      if (!idleDraft || isUploadRunning(idleDraft)) return;
+      const draft = idleDraft.status === 'preview' ? createRecord(idleDraft) : replaceRecordIfOld(idleDraft);
       saveDraft({ ...draft, status: 'processing' });
 
       controller = new AbortController();

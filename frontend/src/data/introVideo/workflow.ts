@@ -11,7 +11,8 @@ import type { UploadOutcome } from './uploadDraft';
 import { createUploader } from './uploader';
 import type { Uploader, UploaderContext } from './uploader';
 
-type WorkflowServices = Omit<IntroVideoServices, 'VideoSurface'> & Pick<Services, 'crashReporter' | 'generateId'>;
+type WorkflowServices = Omit<IntroVideoServices, 'VideoSurface'> &
+  Pick<Services, 'crashReporter' | 'generateId' | 'getCurrentTime'>;
 
 interface WorkflowOptions extends Pick<UploaderContext, 'uid' | 'connectionStore' | 'records'> {
   storage: AccountStorage;
