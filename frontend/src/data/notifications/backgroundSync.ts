@@ -1,38 +1,21 @@
-import { joinApplicationRecords, SECOND_MS } from '@rolelight/domain';
+import { isApplicationActive, joinApplicationRecords } from '@rolelight/domain';
 import { restartFirestoreNetwork } from '../../services/core/restartFirestoreNetwork';
 import type { Services } from '../../services/types';
 import { applicationsResource } from '../applications';
 import { openAccountStorage } from '../core/accountStorage';
-import type { DataContext } from '../core/listeners';
 import { applyEdit, type Resource } from '../core/resource';
-import { feedbackResource } from '../feedback';
-import { interviewsResource, slotsResource } from '../interviews';
 import type { Edit } from '../queue/edit';
 import { QUEUE_STORAGE_KEY } from '../queue/editQueue';
 import { queueStateSchema } from '../queue/queueState';
 import { readClockOffset } from '../serverClock';
+import { fetchAlertRecords } from './fetchAlertRecords';
+import { readKnownRecords, writeKnownRecords } from './knownRecords';
+import { fetchFirstValue, isUnreachableError } from './serverReads';
 import { DEFAULT_NOTIFICATION_SETTINGS, notificationSettingsResource } from './settings';
 import { syncNotifications } from './syncNotifications';
 
-const FETCH_TIMEOUT_MS = 20 * SECOND_MS;
-
-/** Returns the server's value with `pendingEdits` applied, or undefined when the server does not answer in time. */
-function fetchResource<Value>(
-  resource: Resource<Value>,
-  context: DataContext,
-  pendingEdits: Edit[],
-): Promise<Value | undefined> {
-  let timer: ReturnType<typeof setTimeout>;
-  let unsubscribe: () => void;
-  return new Promise<Value | undefined>((resolve, reject) => {
-    timer = setTimeout(() => resolve(undefined), FETCH_TIMEOUT_MS);
-    unsubscribe = resource.createListener(context)((serverValue) => {
-      resolve(pendingEdits.reduce((value, edit) => applyEdit(resource, value, edit, context.uid), serverValue));
-    }, reject);
-  }).finally(() => {
-    clearTimeout(timer);
-    unsubscribe();
-  });
+function applyEdits<Value>(resource: Resource<Value>, serverValue: Value, edits: Edit[], uid: string): Value {
+  return edits.reduce((value, edit) => applyEdit(resource, value, edit, uid), serverValue);
 }
 
 async function syncFromServer(services: Services): Promise<void> {
@@ -46,27 +29,34 @@ async function syncFromServer(services: Services): Promise<void> {
 
   const storage = await openAccountStorage(services, uid);
   const context = { uid, firestore, crashReporter: services.crashReporter };
-  const pendingEdits = storage.read(QUEUE_STORAGE_KEY, queueStateSchema)?.pendingEdits ?? [];
-  const [applications, slots, interviews, feedbackList, settings] = await Promise.all([
-    fetchResource(applicationsResource, context, pendingEdits),
-    fetchResource(slotsResource, context, pendingEdits),
-    fetchResource(interviewsResource, context, pendingEdits),
-    fetchResource(feedbackResource, context, pendingEdits),
-    fetchResource(notificationSettingsResource, context, pendingEdits),
-  ]);
-  const isComplete = applications && slots && interviews && feedbackList && settings !== undefined;
-  if (!isComplete || auth.currentUser?.uid !== uid) return;
+  const records = await fetchAlertRecords(context, await readKnownRecords(services.storage, uid));
+  const serverSettings = await fetchFirstValue(notificationSettingsResource.createListener(context));
+  if (auth.currentUser?.uid !== uid) return;
 
+  const pendingEdits = storage.read(QUEUE_STORAGE_KEY, queueStateSchema)?.pendingEdits ?? [];
+  const applications = applyEdits(applicationsResource, records.applications, pendingEdits, uid);
+  const settings = applyEdits(notificationSettingsResource, serverSettings, pendingEdits, uid);
+  // No notification shows a criterion score.
+  const feedbackList = records.feedbackList.map((feedback) => ({ ...feedback, scores: [] }));
   const clockOffsetMs = readClockOffset(storage);
-  await syncNotifications(services, {
+  const input = {
     uid,
-    progressList: joinApplicationRecords({ applications, slots, interviews, feedbackList }),
+    progressList: joinApplicationRecords({ ...records, applications, feedbackList }),
     settings: settings ?? DEFAULT_NOTIFICATION_SETTINGS,
     getServerTime: () => services.getCurrentTime() + clockOffsetMs,
-  });
+    hasActiveApplication: records.activeApplicationCount > 0 || applications.some(isApplicationActive),
+  };
+  await Promise.all([
+    syncNotifications(services, input),
+    writeKnownRecords(services.storage, uid, records).catch(services.crashReporter.reportError),
+  ]);
 }
 
 /** Call at module scope in the entry point. */
 export function defineNotificationTask(services: Services): void {
-  services.backgroundTask.define(() => syncFromServer(services));
+  services.backgroundTask.define(() =>
+    syncFromServer(services).catch((error: unknown) => {
+      if (!isUnreachableError(error)) throw error;
+    }),
+  );
 }

@@ -2,6 +2,7 @@ import { isApplicationActive, planAlerts, planReminders, SECOND_MS, type Notific
 import { formatAlert, formatReminder } from '../../formatting/notifications';
 import type { Services } from '../../services/types';
 import { readHandledEventIds, removeHandledEventIds, writeHandledEventIds } from './handledEvents';
+import { removeKnownRecords } from './knownRecords';
 
 // iOS rejects a trigger whose time passes before the native call runs.
 const MIN_TRIGGER_DELAY_MS = SECOND_MS;
@@ -11,6 +12,8 @@ type SyncServices = Pick<Services, 'notifier' | 'backgroundTask' | 'storage' | '
 interface SyncInput extends Pick<NotificationState, 'progressList' | 'settings'> {
   uid: string;
   getServerTime: () => number;
+  /** Required when `progressList` omits applications. */
+  hasActiveApplication?: boolean;
 }
 
 // The app and the background task share one JavaScript runtime, so this serialises their read-modify-write cycles.
@@ -52,11 +55,9 @@ async function reconcileReminders(services: SyncServices, input: SyncInput): Pro
   }
 }
 
-async function updateBackgroundTask(
-  { notifier, backgroundTask }: SyncServices,
-  { progressList }: SyncInput,
-): Promise<void> {
-  const hasActiveApplication = progressList.some(({ application }) => isApplicationActive(application));
+async function updateBackgroundTask({ notifier, backgroundTask }: SyncServices, input: SyncInput): Promise<void> {
+  const hasActiveApplication =
+    input.hasActiveApplication ?? input.progressList.some(({ application }) => isApplicationActive(application));
   await backgroundTask.setEnabled(hasActiveApplication && (await notifier.getPermission()) === 'granted');
 }
 
@@ -75,5 +76,6 @@ export async function clearNotifications(services: SyncServices, uid: string): P
     runExclusively(services, () => services.notifier.clearAll()),
     runExclusively(services, () => services.backgroundTask.setEnabled(false)),
     runExclusively(services, () => removeHandledEventIds(services.storage, uid)),
+    runExclusively(services, () => removeKnownRecords(services.storage, uid)),
   ]);
 }
