@@ -19,6 +19,7 @@ import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import { defineNotificationTask } from '../src/data/notifications/backgroundSync';
 import { countFirestoreReads } from './support/countFirestoreReads';
 import { renderApp } from './support/renderApp';
+import { setAppState } from './support/systemEvents';
 import { pressButton } from './support/userActions';
 
 /** Closes the app after its first sync, and runs the first background check. */
@@ -167,6 +168,40 @@ describe('a later background check', () => {
     const readCount = await countFirestoreReads(() => backgroundTask.runIfEnabled());
 
     expect(readCount).toBe(16);
+  });
+});
+
+describe('a background check that wakes a suspended app', () => {
+  async function suspendAppAndRunCheck() {
+    const { candidate, application } = await createInterviewedApplicant();
+    const { services } = await renderApp({
+      candidate,
+      path: `applications/${application.id}`,
+      prepare: (app) => defineNotificationTask(app.services),
+    });
+    await waitFor(() => expect(services.backgroundTask.isEnabled).toBe(true));
+    await setAppState('background');
+    await services.backgroundTask.runIfEnabled();
+    return { application, backgroundTask: services.backgroundTask };
+  }
+
+  afterEach(() => setAppState('active'));
+
+  it("does not repeat the reads of the app's listeners", async () => {
+    const { backgroundTask } = await suspendAppAndRunCheck();
+
+    const readCount = await countFirestoreReads(() => backgroundTask.runIfEnabled());
+
+    expect(readCount).toBe(10);
+  });
+
+  it('leaves the app to receive changes again in the foreground', async () => {
+    const { application } = await suspendAppAndRunCheck();
+    await setAppState('active');
+
+    await setApplicationStatus(application.id, 'offered');
+
+    expect(await screen.findByText('You received an offer')).toBeOnTheScreen();
   });
 });
 

@@ -17,6 +17,8 @@ export interface ResourceCache {
   getQueryOptions<Value>(resource: Resource<Value>): UseQueryOptions<Value>;
   /** Keeps an acknowledged edit visible between its removal from the queue and the next snapshot. */
   commitEdit(edit: Edit): void;
+  /** Stops the listeners and makes their queries stale, so that they restart when the app is focused. */
+  pauseListeners(): void;
   close(): void;
 }
 
@@ -35,7 +37,7 @@ export function createResourceCache(
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  const subscriptions = new Map<unknown, { resource: Resource<unknown>; unsubscribe: () => void }>();
+  const subscriptions = new Map<unknown, { resource: Resource<unknown>; isPaused: boolean; unsubscribe: () => void }>();
 
   function storeValue<Value>(resource: Resource<Value>, value: Value): void {
     const previousValue = queryClient.getQueryData([resource.key]);
@@ -81,6 +83,7 @@ export function createResourceCache(
       stopSubscription(resource.key);
       subscriptions.set(resource.key, {
         resource,
+        isPaused: false,
         unsubscribe() {
           clearTimeout(restartTimer);
           unsubscribeFromConnection();
@@ -105,13 +108,22 @@ export function createResourceCache(
       queryKey: [resource.key],
       queryFn: () => startSubscription(resource),
       initialData: () => storage.read(getResourceStorageKey(resource.key), resource.schema),
-      staleTime: () => (subscriptions.has(resource.key) ? Infinity : 0),
+      staleTime: () => (subscriptions.get(resource.key)?.isPaused === false ? Infinity : 0),
     }),
 
     commitEdit(edit) {
       for (const { resource } of subscriptions.values()) {
         const value = queryClient.getQueryData([resource.key]);
         if (value !== undefined) storeValue(resource, applyEdit(resource, value, edit, context.uid));
+      }
+    },
+
+    pauseListeners() {
+      // The subscriptions stay in the map for `commitEdit`.
+      for (const [resourceKey, subscription] of subscriptions) {
+        subscription.unsubscribe();
+        subscription.isPaused = true;
+        void queryClient.cancelQueries({ queryKey: [resourceKey] });
       }
     },
 

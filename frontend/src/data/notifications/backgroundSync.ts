@@ -8,6 +8,7 @@ import type { Edit } from '../queue/edit';
 import { QUEUE_STORAGE_KEY } from '../queue/editQueue';
 import { queueStateSchema } from '../queue/queueState';
 import { readClockOffset } from '../serverClock';
+import { emitBackgroundCheckStart } from './backgroundCheckEvents';
 import { fetchAlertRecords } from './fetchAlertRecords';
 import { readKnownRecords, writeKnownRecords } from './knownRecords';
 import { fetchFirstValue, isUnreachableError } from './serverReads';
@@ -19,6 +20,7 @@ function applyEdits<Value>(resource: Resource<Value>, serverValue: Value, edits:
 }
 
 async function syncFromServer(services: Services): Promise<void> {
+  emitBackgroundCheckStart();
   const { auth, firestore } = services.firebase;
   await auth.authStateReady();
   const uid = auth.currentUser?.uid;

@@ -3,10 +3,11 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useAccount } from '../../contexts/AccountContext';
 import { useIsOffline } from '../core/useConnection';
+import { subscribeToBackgroundCheckStart } from '../notifications/backgroundCheckEvents';
 
 /** Tells TanStack Query about connectivity and foregrounding; by itself it listens only to browser events. */
 export function useQueryLifecycle(): void {
-  const { connection } = useAccount();
+  const { cache, connection } = useAccount();
   const isOffline = useIsOffline();
 
   useEffect(() => onlineManager.setOnline(!isOffline), [isOffline]);
@@ -18,4 +19,13 @@ export function useQueryLifecycle(): void {
     });
     return () => subscription.remove();
   }, [connection, isOffline]);
+
+  // A background check wakes the suspended app, whose listeners would reconnect and read the whole account again.
+  useEffect(
+    () =>
+      subscribeToBackgroundCheckStart(() => {
+        if (!focusManager.isFocused()) cache.pauseListeners();
+      }),
+    [cache],
+  );
 }
