@@ -1,4 +1,4 @@
-import { defineNotificationTask } from '@rolelight/frontend/src/data/notifications/backgroundSync';
+import { runBackgroundCheck } from '@rolelight/frontend/src/data/notifications/backgroundSync';
 import type { Services } from '@rolelight/frontend/src/services/types';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { Platform } from 'react-native';
@@ -14,7 +14,7 @@ const createPlatformServices: () => Promise<Services> =
 
 export async function loadServices(): Promise<Services> {
   const services = await createPlatformServices();
-  defineNotificationTask(services);
+  services.backgroundTask.define(() => runBackgroundCheck(services));
   if (devOptions.signInAs) await signInWithEmailAndPassword(services.firebase.auth, devOptions.signInAs, TEST_PASSWORD);
   return services;
 }

@@ -16,7 +16,6 @@ import {
 } from '@rolelight/dev/src/fixtures';
 import { DAY_MS } from '@rolelight/domain';
 import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
-import { defineNotificationTask } from '../src/data/notifications/backgroundSync';
 import { countFirestoreReads } from './support/countFirestoreReads';
 import { renderApp } from './support/renderApp';
 import { setAppState } from './support/systemEvents';
@@ -24,7 +23,7 @@ import { pressButton } from './support/userActions';
 
 /** Closes the app after its first sync, and runs the first background check. */
 async function closeAppAndRunCheck(candidate: TestUser) {
-  const app = await renderApp({ candidate, prepare: ({ services }) => defineNotificationTask(services) });
+  const app = await renderApp({ candidate });
   const { backgroundTask, notifier } = app.services;
   await waitFor(() => expect(backgroundTask.isEnabled).toBe(true));
   await cleanupAsync();
@@ -174,11 +173,7 @@ describe('a later background check', () => {
 describe('a background check that wakes a suspended app', () => {
   async function suspendAppAndRunCheck() {
     const { candidate, application } = await createInterviewedApplicant();
-    const { services } = await renderApp({
-      candidate,
-      path: `applications/${application.id}`,
-      prepare: (app) => defineNotificationTask(app.services),
-    });
+    const { services } = await renderApp({ candidate, path: `applications/${application.id}` });
     await waitFor(() => expect(services.backgroundTask.isEnabled).toBe(true));
     await setAppState('background');
     await services.backgroundTask.runIfEnabled();

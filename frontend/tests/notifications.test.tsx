@@ -13,7 +13,6 @@ import {
 import { MINUTE_MS, type ApplicationStatus } from '@rolelight/domain';
 import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { defineNotificationTask } from '../src/data/notifications/backgroundSync';
 import { renderApp, type TestApp } from './support/renderApp';
 import { pressButton, pressControl } from './support/userActions';
 
@@ -27,11 +26,7 @@ function waitForFirstSync({ services }: TestApp) {
 
 async function openSettings(status: ApplicationStatus) {
   const { candidate, application } = await createApplicant(status);
-  const app = await renderApp({
-    candidate,
-    path: 'settings',
-    prepare: ({ services }) => defineNotificationTask(services),
-  });
+  const app = await renderApp({ candidate, path: 'settings' });
   await waitForFirstSync(app);
   return { app, application, notifier: app.services.notifier };
 }

@@ -13,7 +13,7 @@ export async function createPhoneServices(): Promise<Services> {
     ...coreServices,
     ...createCalendarServices(),
     ...createDocumentServices(coreServices),
-    ...createNotificationServices(coreServices),
+    ...createNotificationServices(),
     ...(await createPhoneIntroVideoServices(coreServices)),
     ...(await createPhoneRoomServices(coreServices)),
   };

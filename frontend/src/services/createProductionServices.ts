@@ -24,7 +24,7 @@ export function createProductionServices(): Services {
     ...createCalendarServices(),
     ...createDocumentServices(coreServices),
     ...createIntroVideoServices(coreServices),
-    ...createNotificationServices(coreServices),
+    ...createNotificationServices(),
     ...createRoomServices(coreServices),
   };
 }

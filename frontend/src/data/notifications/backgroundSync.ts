@@ -54,11 +54,13 @@ async function syncFromServer(services: Services): Promise<void> {
   ]);
 }
 
-/** Call at module scope in the entry point. */
-export function defineNotificationTask(services: Services): void {
-  services.backgroundTask.define(() =>
-    syncFromServer(services).catch((error: unknown) => {
-      if (!isUnreachableError(error)) throw error;
-    }),
-  );
+/** The handler of the background task. Rejects after reporting any failure other than an unreachable server. */
+export async function runBackgroundCheck(services: Services): Promise<void> {
+  try {
+    await syncFromServer(services);
+  } catch (error) {
+    if (isUnreachableError(error)) return;
+    services.crashReporter.reportError(error);
+    throw error;
+  }
 }

@@ -3,13 +3,13 @@ import { z } from 'zod';
 import type { Services } from '../../services/types';
 import { openAccountStorage } from '../core/accountStorage';
 import type { AccountStorage } from '../core/accountStorage';
+import { parseAccountUid } from '../core/storageKeys';
 import { deleteIntroVideoFiles } from '../introVideo/draftFiles';
 import { hasVideoDraft, VIDEO_DRAFT_STORAGE_KEY } from '../introVideo/draftStore';
 import { QUEUE_STORAGE_KEY } from '../queue/editQueue';
 import type { Account } from './account';
 import { isProbeDeleted, PROBE_ID_STORAGE_KEY, readProbeId } from './deletionProbe';
 
-const ACCOUNT_KEY_PATTERN = /^account\/([^/]+)\//;
 const RETAINED_AT_STORAGE_KEY = 'retainedAt';
 const RETENTION_WITHOUT_PROBE_MS = 90 * DAY_MS;
 
@@ -44,7 +44,7 @@ async function removeDataIfDeleted(services: Services, uid: string): Promise<voi
 /** Checks every account that has data on this device and is not signed in. */
 export async function removeDataOfDeletedAccounts(services: Services): Promise<void> {
   const deviceKeys = await services.storage.getAllKeys();
-  const storedUids = new Set(deviceKeys.flatMap((deviceKey) => ACCOUNT_KEY_PATTERN.exec(deviceKey)?.[1] ?? []));
+  const storedUids = new Set(deviceKeys.flatMap((deviceKey) => parseAccountUid(deviceKey) ?? []));
   const signedOutUids = [...storedUids].filter((uid) => uid !== services.firebase.auth.currentUser?.uid);
   await Promise.all(signedOutUids.map((uid) => removeDataIfDeleted(services, uid)));
 }

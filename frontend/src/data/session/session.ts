@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 import type { Services } from '../../services/types';
 import { hasDeletionMarker } from '../accountDeletion';
+import { LAST_UID_KEY } from '../core/storageKeys';
 import { deleteIntroVideoFiles } from '../introVideo/draftFiles';
 import { VIDEO_DRAFT_STORAGE_KEY } from '../introVideo/draftStore';
 import { clearNotifications } from '../notifications/syncNotifications';
@@ -11,7 +12,6 @@ import type { Account } from './account';
 import { createDeletionProbe } from './deletionProbe';
 import { listRetainedKeys, removeDataOfDeletedAccounts } from './retainedData';
 
-const LAST_UID_KEY = 'session/lastUid';
 const PENDING_SIGN_OUT_KEY = 'session/pendingSignOut';
 
 interface SessionState {

@@ -1,8 +1,7 @@
-import type { CoreServices } from '../core/types';
-import { createBackgroundTask } from './createBackgroundTask';
+import { backgroundTask } from './backgroundTask';
 import { createNotifier } from './createNotifier';
 import type { NotificationServices } from './types';
 
-export function createNotificationServices({ crashReporter }: CoreServices): NotificationServices {
-  return { notifier: createNotifier(), backgroundTask: createBackgroundTask(crashReporter) };
+export function createNotificationServices(): NotificationServices {
+  return { notifier: createNotifier(), backgroundTask };
 }
