@@ -364,6 +364,17 @@ service cloud.firestore {
         allow get: if isOwner(recipientUid) && isAdmitted();
         allow create, update: if canWriteAs(uid) && isAdmitted() && isValidSignal(request.resource.data);
       }
+
+      // Only createRoomAccess reads it.
+      match /reports/lostPeers {
+        function isValidLostPeerReport(data) {
+          return hasExactKeys(data, ['sessionId', 'lostSessionIds'])
+            && data.sessionId == get(getParticipantPath(uid)).data.sessionId
+            && data.lostSessionIds is list && data.lostSessionIds.size() <= 100;
+        }
+
+        allow create, update: if canWriteAs(uid) && isAdmitted() && isValidLostPeerReport(request.resource.data);
+      }
     }
   }
 }

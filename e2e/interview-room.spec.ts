@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { getParticipantsPath, MINUTE_MS } from '@rolelight/domain';
+import { getLostPeerReportPath, getParticipantsPath, MINUTE_MS } from '@rolelight/domain';
 import { createCandidate, createJoinableInterview, getAdminFirestore } from '../dev/src/fixtures';
+import { joinAsInterviewer as admitStandInInterviewer } from '../dev/src/services/room/interviewerStandIn';
 import { pressButton } from './support/controls';
 import { test as base } from './support/room/callTest';
 import { listOpenTracks, sampleIncomingMedia } from './support/room/mediaProbe';
@@ -122,6 +123,28 @@ test('gives up after 60 seconds and rejoins muted with the camera off', async ({
   await expectIncomingMedia(page, 'video and sound');
   await expect(call.interviewerPage.getByLabel('Maya Example, muted, camera off')).toBeVisible();
   expect(await listOpenTracks(page)).toEqual(['audio off', 'video off']);
+});
+
+test('admits a replacement for a vanished interviewer and keeps the connected one', async ({
+  page,
+  openRoom,
+  joinAsInterviewer,
+}) => {
+  const { candidate, interview } = await createJoinableInterview();
+  await joinAsInterviewer(interview, 'Lena Fischer');
+  // The stand-ins are present but send nothing, like a closed laptop.
+  await admitStandInInterviewer(interview.id);
+  await admitStandInInterviewer(interview.id);
+  const replacementPage = await joinAsInterviewer(interview, 'Omar Haddad');
+  await expect(replacementPage.getByRole('alert')).toContainText('room-full');
+  await openRoom(candidate, interview);
+  await pressButton(page, 'Join now');
+  const reportReference = getAdminFirestore().doc(getLostPeerReportPath(interview.roomName, candidate.uid));
+  await expect.poll(async () => (await reportReference.get()).exists, { timeout: 90_000 }).toBe(true);
+
+  await pressButton(replacementPage, 'Join now');
+
+  await expect(page.getByLabel(/^(Lena Fischer|Omar Haddad)$/)).toHaveCount(2);
 });
 
 test('ignores the signals of the earlier join after the app restarts', async ({ page, call }) => {

@@ -4,7 +4,6 @@ import {
   getParticipantsPath,
   interviewSchema,
   isInterviewPending,
-  MAX_INTERVIEWER_COUNT,
   roomParticipantSchema,
   type Interview,
   type RoomParticipant,
@@ -13,6 +12,7 @@ import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/fire
 import { randomUUID } from 'node:crypto';
 import { parseDocument, parseDocuments } from '../common/records';
 import { createRefusal } from '../common/refusal';
+import { assertInterviewerCapacity } from './interviewerCapacity';
 
 interface AdmissionRequest {
   interviewId: string;
@@ -64,13 +64,6 @@ function assertJoinWindowOpen(interview: Interview, now: number): void {
   throw createRefusal('failed-precondition', reason, `join window of interview ${interview.id} is ${state} at ${now}`);
 }
 
-function assertInterviewerCapacity(participants: RoomParticipant[], uid: string): void {
-  const others = participants.filter(({ id, role, isPresent }) => id !== uid && role === 'interviewer' && isPresent);
-  if (others.length >= MAX_INTERVIEWER_COUNT) {
-    throw createRefusal('resource-exhausted', 'room-full', `room already has ${others.length} interviewers`);
-  }
-}
-
 /** Writes the participant record that the security rules require, with a new `sessionId`. */
 export async function admitParticipant(
   firestore: Firestore,
@@ -90,7 +83,8 @@ export async function admitParticipant(
   return firestore.runTransaction(async (transaction) => {
     const { startedAt } = await lockScheduledInterview(firestore, transaction, interview);
     const participants = parseDocuments(await participantCollection.get(), roomParticipantSchema);
-    if (role === 'interviewer') assertInterviewerCapacity(participants, uid);
+    const otherParticipants = participants.filter(({ id }) => id !== uid);
+    if (role === 'interviewer') await assertInterviewerCapacity(firestore, interview.roomName, otherParticipants);
 
     const sessionId = randomUUID();
     const expiresAt = getJoinWindow(interview).closesAt;

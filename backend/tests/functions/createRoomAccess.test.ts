@@ -1,5 +1,5 @@
 import { createCandidate, createCompanyUser, createJoinableInterview, updateRecord } from '@rolelight/dev/src/fixtures';
-import { getParticipantsPath, MINUTE_MS } from '@rolelight/domain';
+import { getLostPeerReportPath, getParticipantsPath, MINUTE_MS } from '@rolelight/domain';
 import { admitParticipant } from '../../src/rooms/admitParticipant';
 import { getAdminFirestore } from '../../src/common/firebase';
 import { connectClient, getRefusalReason } from '../support/callables';
@@ -25,6 +25,18 @@ async function scheduleFullInterview() {
   const scenario = await scheduleInterview();
   for (const uid of ['first', 'second', 'third']) await scenario.admitInterviewer(uid);
   return scenario;
+}
+
+/** Admits the candidate to a full room and stores their report that the third interviewer is lost. */
+async function scheduleInterviewWithLostInterviewer() {
+  const scenario = await scheduleFullInterview();
+  const { candidate, interview, participantsPath, admitCandidate } = scenario;
+  const { sessionId } = await admitCandidate();
+  const lostInterviewer = await readDocument(`${participantsPath}/third`);
+  await getAdminFirestore()
+    .doc(getLostPeerReportPath(interview.roomName, candidate.uid))
+    .set({ sessionId, lostSessionIds: [lostInterviewer.sessionId] });
+  return { ...scenario, lostInterviewer };
 }
 
 describe('createRoomAccess', () => {
@@ -165,6 +177,46 @@ describe('admitParticipant', () => {
       await updateRecord(participantsPath, 'third', { isPresent: false });
 
       expect(await getRefusalReason(admitInterviewer('fourth'))).toBeNull();
+    });
+  });
+
+  describe('with one of three interviewers reported as lost', () => {
+    it('admits a replacement', async () => {
+      const { admitInterviewer } = await scheduleInterviewWithLostInterviewer();
+
+      expect(await getRefusalReason(admitInterviewer('fourth'))).toBeNull();
+    });
+
+    it("leaves the lost interviewer's record unchanged", async () => {
+      const { participantsPath, lostInterviewer, admitInterviewer } = await scheduleInterviewWithLostInterviewer();
+
+      await admitInterviewer('fourth');
+
+      expect(await readDocument(`${participantsPath}/third`)).toEqual(lostInterviewer);
+    });
+
+    it.each([
+      ['a second replacement', 'fifth'],
+      ["the lost interviewer's rejoin", 'third'],
+    ])('refuses %s after the replacement joined', async (_name, uid) => {
+      const { admitInterviewer } = await scheduleInterviewWithLostInterviewer();
+      await admitInterviewer('fourth');
+
+      expect(await getRefusalReason(admitInterviewer(uid))).toBe('room-full');
+    });
+
+    it('counts the lost interviewer again after their rejoin', async () => {
+      const { admitInterviewer } = await scheduleInterviewWithLostInterviewer();
+      await admitInterviewer('third');
+
+      expect(await getRefusalReason(admitInterviewer('fourth'))).toBe('room-full');
+    });
+
+    it("ignores the report of the candidate's earlier session", async () => {
+      const { admitCandidate, admitInterviewer } = await scheduleInterviewWithLostInterviewer();
+      await admitCandidate();
+
+      expect(await getRefusalReason(admitInterviewer('fourth'))).toBe('room-full');
     });
   });
 });

@@ -1,5 +1,5 @@
 import { updateRecord, writeRecord } from '@rolelight/dev/src/fixtures';
-import { getParticipantsPath, getSignalPath, HOUR_MS } from '@rolelight/domain';
+import { getLostPeerReportPath, getParticipantsPath, getSignalPath, HOUR_MS } from '@rolelight/domain';
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { deleteRoom } from '../../src/rooms/deleteRoom';
@@ -16,6 +16,8 @@ const OFFER = {
   iceCandidates: [],
 };
 
+const LOST_PEER_REPORT = { sessionId: 'candidate', lostSessionIds: ['interviewer'] };
+
 const connectAs = setUpRulesEnvironment();
 let roomName;
 let participantsPath;
@@ -31,6 +33,8 @@ beforeEach(async () => {
 const updatePresence = (client, fields) => updateDoc(doc(client, participantsPath, candidateUid), fields);
 const sendSignal = (client, fields = {}) =>
   setDoc(doc(client, getSignalPath(roomName, candidateUid, 'interviewer')), { ...OFFER, ...fields });
+const reportLostPeers = (client, fields = {}) =>
+  setDoc(doc(client, getLostPeerReportPath(roomName, candidateUid)), { ...LOST_PEER_REPORT, ...fields });
 
 /** Tries everything that the candidate does in a call, and returns the names of the allowed operations. */
 async function listAllowedOperations(client) {
@@ -39,6 +43,7 @@ async function listAllowedOperations(client) {
     'update presence': () => updatePresence(client, { isMicOn: false }),
     'send signal': () => sendSignal(client),
     'read signal': () => getDoc(doc(client, getSignalPath(roomName, 'interviewer', candidateUid))),
+    'report lost peers': () => reportLostPeers(client),
   };
   const decisions = await Promise.all(Object.values(operations).map((operation) => getDecision(operation())));
   return Object.keys(operations).filter((_name, index) => decisions[index] === 'allowed');
@@ -51,6 +56,7 @@ describe('room access', () => {
       'update presence',
       'send signal',
       'read signal',
+      'report lost peers',
     ]);
   });
 
@@ -129,5 +135,29 @@ describe('signals', () => {
     ['an unknown field', { note: '' }],
   ])('denies a signal with %s', async (_name, fields) => {
     expect(await getDecision(sendSignal(connectAs(candidateUid), fields))).toBe('denied');
+  });
+});
+
+describe('lost peer reports', () => {
+  it('allows replacing a report with an empty one', async () => {
+    const client = connectAs(candidateUid);
+    await reportLostPeers(client);
+
+    expect(await getDecision(reportLostPeers(client, { lostSessionIds: [] }))).toBe('allowed');
+  });
+
+  it.each([
+    ["the reporter's earlier session", { sessionId: 'earlier-session' }],
+    ['lostSessionIds that is not a list', { lostSessionIds: 'interviewer' }],
+    ['101 lost sessions', { lostSessionIds: Array(101).fill('interviewer') }],
+    ['an unknown field', { note: '' }],
+  ])('denies a report with %s', async (_name, fields) => {
+    expect(await getDecision(reportLostPeers(connectAs(candidateUid), fields))).toBe('denied');
+  });
+
+  it("denies reading another participant's report", async () => {
+    const reference = doc(connectAs('interviewer'), getLostPeerReportPath(roomName, candidateUid));
+
+    expect(await getDecision(getDoc(reference))).toBe('denied');
   });
 });

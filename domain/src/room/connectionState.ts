@@ -2,6 +2,8 @@ import { SECOND_MS } from '../common';
 
 const CONNECT_TIMEOUT_MS = 30 * SECOND_MS;
 export const RECONNECT_TIMEOUT_MS = 60 * SECOND_MS;
+/** Longer than the reconnect timeout, so that a device without a network ends its own call before it gives up a peer. */
+export const LOST_PEER_TIMEOUT_MS = RECONNECT_TIMEOUT_MS + 10 * SECOND_MS;
 
 /** `unresponsive` is a participant who is recorded as present but sends nothing, for example after a crash. */
 export type PeerStatus = 'unresponsive' | 'connecting' | 'connected' | 'reconnecting';

@@ -55,12 +55,27 @@ export const signalSchema = negotiationSchema.extend({
 });
 export type Signal = z.infer<typeof signalSchema>;
 
+/**
+ * `rooms/{roomName}/participants/{uid}/reports/lostPeers`: the sessions that this participant can no longer reach.
+ * It is separate from the participant record, whose fields the employer console parses.
+ */
+export const lostPeerReportSchema = z.object({
+  /** The reporter's session. A later admission invalidates the report. */
+  sessionId: z.string(),
+  lostSessionIds: z.array(z.string()),
+});
+export type LostPeerReport = z.infer<typeof lostPeerReportSchema>;
+
 export function getParticipantsPath(roomName: string): string {
   return `rooms/${roomName}/participants`;
 }
 
 export function getSignalPath(roomName: string, senderUid: string, recipientUid: string): string {
   return `${getParticipantsPath(roomName)}/${senderUid}/signals/${recipientUid}`;
+}
+
+export function getLostPeerReportPath(roomName: string, reporterUid: string): string {
+  return `${getParticipantsPath(roomName)}/${reporterUid}/reports/lostPeers`;
 }
 
 type Admission = Pick<RoomParticipant, 'id' | 'admittedAt'>;

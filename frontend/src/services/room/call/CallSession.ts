@@ -1,6 +1,7 @@
 import { haveBothRolesConnected, isOfferer, type RoomParticipant, type RoomToken } from '@rolelight/domain';
 import type { LocalMediaState, RemoteParticipant } from '../types';
 import type { RtcStream } from '../webrtc/types';
+import { LostPeerTracker } from './LostPeerTracker';
 import { monitorConnectionQuality } from './monitorConnectionQuality';
 import type { RoomChannel } from './RoomChannel';
 import { runCleanups } from './runCleanups';
@@ -27,12 +28,14 @@ interface CallSessionOptions {
 /** One admission to a room: keeps one peer for the current session of each other participant. */
 export class CallSession {
   private readonly peersBySessionId = new Map<string, Peer>();
+  private readonly lostPeerTracker: LostPeerTracker;
   private readonly cleanups: (() => void)[];
   private records: RoomParticipant[] = [];
   private isSignallingConnected = false;
   private hasRecordedConnection = false;
 
   constructor(private readonly options: CallSessionOptions) {
+    this.lostPeerTracker = new LostPeerTracker((lostSessionIds) => options.channel.reportLostPeers(lostSessionIds));
     this.cleanups = [
       watchAdmission(options.channel, options.token, {
         onParticipants: (records) => this.handleParticipants(records),
@@ -40,6 +43,7 @@ export class CallSession {
         onAccessEnded: options.onAccessEnded,
       }),
       monitorConnectionQuality(() => [...this.peersBySessionId.values()], options.onQualitySample),
+      () => this.lostPeerTracker.close(),
     ];
     if (options.platform.enterCallMode) this.cleanups.push(options.platform.enterCallMode());
     this.publishLocalMedia();
@@ -78,6 +82,7 @@ export class CallSession {
     for (const [sessionId, peer] of this.peersBySessionId) {
       if (presentSessionIds.includes(sessionId)) continue;
       this.peersBySessionId.delete(sessionId);
+      this.lostPeerTracker.removeSession(sessionId);
       peer.close();
     }
   }
@@ -99,14 +104,20 @@ export class CallSession {
       configuration: { ...token.iceConfiguration, bundlePolicy: 'max-bundle' },
       localStream,
       channel: channel.createPeerChannel(remoteRecord),
-      onChange: () => this.handlePeerChange(peer),
+      onChange: () => this.handlePeerChange(remoteRecord.sessionId, peer),
       onError,
     });
     this.peersBySessionId.set(remoteRecord.sessionId, peer);
+    this.lostPeerTracker.startTimeout(remoteRecord.sessionId);
     return peer;
   }
 
-  private handlePeerChange(peer: Peer): void {
+  private handlePeerChange(sessionId: string, peer: Peer): void {
+    if (peer.status === 'connected') {
+      this.lostPeerTracker.removeSession(sessionId);
+    } else {
+      this.lostPeerTracker.startTimeout(sessionId);
+    }
     if (peer.status === 'connected' && !this.hasRecordedConnection) {
       this.hasRecordedConnection = true;
       this.options.channel.updatePresence({ hasConnected: true });

@@ -1,8 +1,10 @@
 import {
+  getLostPeerReportPath,
   getParticipantsPath,
   getSignalPath,
   roomParticipantSchema,
   signalSchema,
+  type LostPeerReport,
   type Presence,
   type RoomAccess,
   type RoomParticipant,
@@ -56,6 +58,12 @@ export class RoomChannel {
     const reference = doc(this.firestore, getParticipantsPath(roomName), token.uid);
     // With the sessionId included, the rules refuse this write if it arrives after a later admission.
     updateDoc(reference, { ...changes, sessionId: token.sessionId }).catch(this.reportUnexpectedError);
+  }
+
+  reportLostPeers(lostSessionIds: string[]): void {
+    const { roomName, token } = this.access;
+    const report: LostPeerReport = { sessionId: token.sessionId, lostSessionIds };
+    setDoc(doc(this.firestore, getLostPeerReportPath(roomName, token.uid)), report).catch(this.reportUnexpectedError);
   }
 
   createPeerChannel(remote: RoomParticipant): PeerChannel {
