@@ -121,6 +121,12 @@ describe('in the call', () => {
     expect(screen.getByLabelText('Jonas Weber')).toBeVisible();
   });
 
+  it("wraps an interviewer's name instead of truncating it", async () => {
+    await startCall();
+
+    expect(screen.getByText('Priya Raman')).not.toHaveProp('numberOfLines');
+  });
+
   it('says when the interviewer has left', async () => {
     const { interview } = await startCall();
 

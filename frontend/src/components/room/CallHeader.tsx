@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTickingValue } from '../../data/core/useTickingValue';
 import { formatDuration } from '../../formatting/dates';
-import { radius, roomColors, spacing } from '../../theme';
+import { maxFontScales, radius, roomColors, spacing } from '../../theme';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -13,7 +13,7 @@ function ElapsedTime({ connectedAt }: { connectedAt: number }): ReactElement {
   const duration = useTickingValue(() => formatDuration(getCurrentTime() - connectedAt));
   return (
     <View accessible role="timer" aria-label={`Elapsed time ${duration}`} style={styles.timer}>
-      <Text variant="captionStrong" style={styles.digits}>
+      <Text variant="captionStrong" maxFontSizeMultiplier={maxFontScales.heading} style={styles.digits}>
         {duration}
       </Text>
     </View>
@@ -30,10 +30,10 @@ export function CallHeader({ title, subtitle, connectedAt }: CallHeaderProps): R
   return (
     <Row gap="md">
       <Stack flex={1} gap="none">
-        <Text role="heading" variant="cardTitle" numberOfLines={1}>
+        <Text role="heading" variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={maxFontScales.title}>
           {title}
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
+        <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={maxFontScales.heading}>
           {subtitle}
         </Text>
       </Stack>

@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
   tile: { flex: 1, overflow: 'hidden', borderRadius: radius.card, borderWidth: borderWidths.strong },
   remoteTile: { borderColor: roomColors.silhouette, backgroundColor: darkColors.surface },
   selfTile: { borderColor: roomColors.selfViewBorder },
-  labelRow: { padding: spacing.sm },
+  labelRow: { padding: spacing.xs },
 });

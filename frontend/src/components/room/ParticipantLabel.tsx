@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { RemoteParticipant } from '../../services/room/types';
-import { radius, roomColors, spacing } from '../../theme';
+import { maxFontScales, radius, roomColors, spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
+
+// The label wraps over the video, so at a larger scale it would cover a grid tile.
+const MAX_LABEL_SCALE = maxFontScales.title;
 
 function describeParticipant({ displayName, status, isMicOn, isCameraOn }: RemoteParticipant): string {
   if (status !== 'connected') return `${displayName}, ${status}`;
@@ -17,16 +20,16 @@ export function ParticipantLabel({ participant }: { participant: RemoteParticipa
   const isConnected = status === 'connected';
   return (
     <Stack accessible role="group" aria-label={describeParticipant(participant)} gap="none" style={styles.label}>
-      <Row gap="xs">
+      <Row gap="xs" wrap>
         {isConnected && <Icon name={isMicOn ? 'mic' : 'mic-off'} size="xs" color={isMicOn ? 'text' : 'danger'} />}
         {isConnected && !isCameraOn && <Icon name="videocam-off" size="xs" color="danger" />}
-        <Text variant="tag" numberOfLines={1}>
+        <Text variant="tag" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
           {displayName}
         </Text>
       </Row>
       {!isConnected && (
-        <Text variant="tag" color="warning" numberOfLines={1}>
-          {status === 'reconnecting' ? 'Connection interrupted' : 'Connecting…'}
+        <Text variant="tag" color="warning" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+          {status === 'reconnecting' ? 'Interrupted' : 'Connecting…'}
         </Text>
       )}
     </Stack>
