@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createCandidate, createJob } from '../../dev/src/fixtures';
 import type { ProfileOverrides } from '../../dev/src/fixtures';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, SMALL_VIEWPORT } from '../support/captureScreen';
 import { pressButton } from '../support/controls';
 import { chooseImportFiles, readFixture } from '../support/importFiles';
 import { test } from '../support/test';
@@ -108,6 +108,7 @@ test('wizard: experience', async ({ app, page }) => {
   await pressButton(page, 'Close');
   await pressButton(page, /^Software Engineer/);
   await page.getByLabel('End year').fill('2018');
+  await page.setViewportSize(SMALL_VIEWPORT);
   await pressButton(page, 'Save role');
   await captureScreen(page, 'experience-sheet-error');
   await pressButton(page, /^Start month/);

@@ -5,7 +5,7 @@ import { listControlViolations } from './listControlViolations';
 import { getVisibleText } from './controls';
 
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
-const SMALL_VIEWPORT = { width: 320, height: 568 };
+export const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 // The last variant is the default, so that the test continues in it.
 const VARIANTS = [

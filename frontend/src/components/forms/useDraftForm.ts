@@ -9,6 +9,7 @@ import { useFormDraft } from '../../data/drafts';
 import type { FormDraft } from '../../data/queue/edit';
 import { playErrorHaptic } from '../ui/haptics';
 import { pickChangedFields } from './pickChangedFields';
+import { useScrollToErrorOnSubmit } from './useScrollToErrorOnSubmit';
 
 export interface FormHandle {
   submit(): Promise<void>;
@@ -56,7 +57,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
   const draft = useFormDraft(draftKey);
   const isSaved = useRef(false);
   const [restoredFields, setRestoredFields] = useState(() => pickChangedFields(draft.fields, savedValues));
-  const { control, setFocus, setValue, handleSubmit, getValues, reset, subscribe, trigger } = useForm<
+  const { control, formState, setFocus, setValue, handleSubmit, getValues, reset, subscribe, trigger } = useForm<
     Values,
     unknown,
     Output
@@ -66,6 +67,7 @@ export function useDraftForm<Values extends FieldValues, Output>({
     resolver: zodResolver(schema),
     mode: 'onTouched',
   });
+  useScrollToErrorOnSubmit(formState.submitCount);
 
   const showFields = useEffectEvent((fields: FieldValues) =>
     reset({ ...savedValues, ...fields }, { keepDefaultValues: true, keepDirtyValues: false, keepFieldsRef: true }),
@@ -100,8 +102,10 @@ export function useDraftForm<Values extends FieldValues, Output>({
     if (invalidFieldNames.length > 0) void trigger(invalidFieldNames);
   });
   useEffect(() => {
-    const formState = { values: true };
-    return subscribe({ formState, callback: ({ type, errors }) => type === 'change' && handleChange(errors) });
+    return subscribe({
+      formState: { values: true },
+      callback: ({ type, errors }) => type === 'change' && handleChange(errors),
+    });
   }, [subscribe]);
 
   async function saveOnce(output: Output): Promise<void> {
