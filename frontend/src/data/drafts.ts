@@ -8,6 +8,7 @@ import { defineCollectionResource } from './core/resource';
 import { useResource } from './core/useResource';
 import { draftFieldsSchema } from './queue/edit';
 import type { DocumentWrite, DraftFields, FormDraft, NewEdit } from './queue/edit';
+import type { QueueState } from './queue/queueState';
 import { useEditQueueState } from './queue/useEditQueue';
 import type { Account } from './session/account';
 
@@ -52,7 +53,7 @@ interface DraftWriter {
   discardDraft(): void;
 }
 
-function createDraftWriter(account: Account, key: string): DraftWriter & { flush(): void } {
+function createDraftWriter(account: Account, key: string): DraftWriter & { flush(): void; cancelAutosave(): void } {
   const { uid, queue } = account;
   let unsavedDraft: FormDraft | undefined;
   let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
@@ -72,6 +73,7 @@ function createDraftWriter(account: Account, key: string): DraftWriter & { flush
 
   return {
     flush,
+    cancelAutosave,
     saveDraft(fields) {
       cancelAutosave();
       unsavedDraft = { key, fields };
@@ -96,6 +98,10 @@ function parseDraftFields(draft: Draft | undefined): DraftFields {
   }
 }
 
+function getRefusedFields({ refusedEdits }: QueueState, key: string): DraftFields | undefined {
+  return refusedEdits.find((edit) => edit.draft?.key === key)?.draft?.fields;
+}
+
 /** Keeps a form's typed values across restarts, devices and refused writes. `key` is a document id. */
 export function useFormDraft(key: string): DraftWriter & { fields: DraftFields; refusedFields?: DraftFields } {
   const account = useAccount();
@@ -108,9 +114,15 @@ export function useFormDraft(key: string): DraftWriter & { fields: DraftFields; 
     };
   }, [writer]);
 
+  // An autosave from before a refusal lacks the refused fields and would replace them. The form saves their union.
+  useEffect(() => {
+    return account.queue.store.subscribe((state, previousState) => {
+      const fields = getRefusedFields(state, key);
+      if (fields && fields !== getRefusedFields(previousState, key)) writer.cancelAutosave();
+    });
+  }, [account, key, writer]);
+
   const savedDraft = useDrafts().data?.find(({ id }) => id === key);
-  const refusedFields = useEditQueueState(
-    ({ refusedEdits }) => refusedEdits.find((edit) => edit.draft?.key === key)?.draft?.fields,
-  );
+  const refusedFields = useEditQueueState((state) => getRefusedFields(state, key));
   return { ...writer, fields: refusedFields ?? parseDraftFields(savedDraft), refusedFields };
 }
