@@ -12,6 +12,7 @@ import { App } from '../../src/App';
 import { createAuthPersistence } from '../../src/services/core/createAuthPersistence';
 import { restartFirestoreNetwork } from '../../src/services/core/restartFirestoreNetwork';
 import { fontSources } from '../../src/theme/fontSources';
+import { setCorruptStreamListener } from './corruptStreams';
 import { createTestServices, type TestServices } from './createTestServices';
 import { createMemoryStorage } from './memoryStorage';
 import { createTestClock } from './testClock';
@@ -104,6 +105,10 @@ export async function renderApp(options: LaunchOptions = {}) {
   await app.launch(options);
   return app;
 }
+
+setCorruptStreamListener(() => {
+  for (const app of openApps) void restartFirestoreNetwork(app.services.firebase.firestore);
+});
 
 beforeAll(() => loadAsync(fontSources));
 afterEach(() => Promise.all(openApps.splice(0).map((app) => app.close())));

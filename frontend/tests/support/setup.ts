@@ -23,8 +23,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // A query may wait for the cold start of a function.
 configure({ asyncUtilTimeout: 30_000 });
 
-// Firestore logs every dropped connection and refused write, which tests cause on purpose.
-setLogLevel('silent');
+// Firestore warns of every dropped connection and refused write, which tests cause on purpose.
+// `setCorruptStreamListener` needs its errors.
+setLogLevel('error');
 
 // After a failed request, Firebase Auth leaves that request's timer running, which would keep Jest's worker alive.
 const AUTH_REQUEST_TIMEOUT_MS = 30_000;
