@@ -24,7 +24,7 @@ export default defineConfig({
   // coturn and MinIO listen on fixed ports.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
-  // The Firestore emulator sometimes fails to deliver a write to a listener; see docs/testing.md.
+  // The Firestore emulator sometimes omits a write from a listener or fails a commit; see docs/testing.md.
   retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 30_000 },

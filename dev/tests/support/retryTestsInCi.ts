@@ -1,2 +1,2 @@
-// The Firestore emulator sometimes fails to deliver a write to a listener; see docs/testing.md.
+// The Firestore emulator sometimes omits a write from a listener or fails a commit; see docs/testing.md.
 if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
