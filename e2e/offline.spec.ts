@@ -20,9 +20,21 @@ async function saveBasicsField(page, label, text) {
   await pressButton(page, 'Save');
 }
 
-/** Feedback is the last resource to load, because it follows the interviews. */
+/** Feedback follows the interviews, and notes are the last resource that a screen here needs. */
 function waitForStoredCopy(page, { uid }) {
-  return page.waitForFunction((key) => localStorage.getItem(key) !== null, `account/${uid}/cache/feedback`);
+  const storageKeys = ['feedback', 'notes'].map((resourceKey) => `account/${uid}/cache/${resourceKey}`);
+  return page.waitForFunction((keys) => keys.every((key) => localStorage.getItem(key) !== null), storageKeys);
+}
+
+async function pressInterestedOffline(app) {
+  const candidate = await createCandidate({ profile: { skills: ['TypeScript'] } });
+  const job = await createJob();
+  await app.signIn(candidate, `/jobs/${job.id}`);
+  await expect(getVisibleText(app.page, job.description)).toBeVisible();
+  await waitForStoredCopy(app.page, candidate);
+  await app.goOffline();
+  await pressButton(app.page, 'Interested');
+  return { candidate, job };
 }
 
 for (const [networkDescription, disconnectApp] of [
@@ -78,13 +90,7 @@ test('an offline edit survives a restart and is sent on reconnection', async ({ 
 });
 
 test('Interested and Withdraw made offline are replayed in order', async ({ app, page }) => {
-  const candidate = await createCandidate({ profile: { skills: ['TypeScript'] } });
-  const job = await createJob();
-  await app.signIn(candidate, `/jobs/${job.id}`);
-  await expect(getVisibleText(page, job.description)).toBeVisible();
-  await waitForStoredCopy(page, candidate);
-  await app.goOffline();
-  await pressButton(page, 'Interested');
+  const { candidate, job } = await pressInterestedOffline(app);
   await expect(getVisibleText(page, 'Waiting to send')).toBeVisible();
   await app.open(`/applications/${buildApplicationId(candidate.uid, job.id)}`);
   await pressButton(page, 'Withdraw application');
@@ -99,13 +105,7 @@ test('Interested and Withdraw made offline are replayed in order', async ({ app,
 });
 
 test('a refused Interested shows its reason and does not block the next edit', async ({ app, page }) => {
-  const candidate = await createCandidate({ profile: { skills: ['TypeScript'] } });
-  const job = await createJob();
-  await app.signIn(candidate, `/jobs/${job.id}`);
-  await expect(getVisibleText(page, job.description)).toBeVisible();
-  await waitForStoredCopy(page, candidate);
-  await app.goOffline();
-  await pressButton(page, 'Interested');
+  const { candidate, job } = await pressInterestedOffline(app);
   await app.open('/profile/edit/basics');
   await saveBasicsField(page, 'City', 'Oslo');
   await closeJob(job.id);
