@@ -30,6 +30,13 @@ test('home, search and filters', async ({ app, page }) => {
   await captureWhenVisible(page, /\d+ open jobs/, 'all-jobs');
 });
 
+test('home snapshot', async ({ app, page }) => {
+  await app.signIn(await createDemoCandidate());
+  await page.getByText('Your application').first().waitFor();
+  await app.restartUntilSnapshot();
+  await captureScreen(page, 'home-snapshot');
+});
+
 test('empty states', async ({ app, page }) => {
   await app.signIn(await createCandidate({ profile: { experienceMonthsOverride: 900 } }));
   await captureWhenVisible(page, 'Complete your skills to see matches', 'home-empty');

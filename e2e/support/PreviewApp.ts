@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import type { DevOptions } from '../../dev/src/devOptions';
 import type { EmulatorProxy, NetworkState } from '../../dev/src/emulators/emulatorProxy';
 import { SUITE_PORTS } from '../../dev/src/emulators/suites';
@@ -49,6 +49,18 @@ export class PreviewApp {
   /** Starts the app signed in as `user`, without the sign-in form. */
   signIn(user: Pick<TestUser, 'email'>, path = '/', options: Partial<DevOptions> = {}) {
     return this.open(path, { ...options, signInAs: user.email });
+  }
+
+  /** Holds the launch at the Home snapshot by delaying the app's script. Returns the function that continues it. */
+  async restartUntilSnapshot() {
+    const snapshot = this.page.getByTestId('home-snapshot');
+    const scriptRoute = new Promise<Route>((resolve) => void this.page.route(/loadDevApp/, resolve, { times: 1 }));
+    await this.page.reload({ waitUntil: 'commit' });
+    await snapshot.waitFor();
+    return async () => {
+      await (await scriptRoute).continue();
+      await snapshot.waitFor({ state: 'detached' });
+    };
   }
 
   /** The device reports no connection and Firebase is unreachable. The page can still reload. */

@@ -1,7 +1,7 @@
-import { render, screen } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 import { loadAsync } from 'expo-font';
 import { isTaskDefined } from 'expo-task-manager';
-import { deleteApp, getApp } from 'firebase/app';
+import { deleteApp, getApps } from 'firebase/app';
 import { AppRegistry, NativeModules } from 'react-native';
 import { fontSources } from '../src/theme/fontSources';
 
@@ -35,9 +35,13 @@ jest.mock('expo-video', () => ({}));
 jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 
-function runEntry(settings) {
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+
+function renderEntry(settings) {
   mockExpoConfig.extra.settings = settings;
-  jest.requireActual('../index');
+  const [, getRootComponent] = registerComponent.mock.lastCall;
+  const RootComponent = getRootComponent();
+  return renderAsync(<RootComponent />);
 }
 
 // Sentry starts an interval on import, which would keep Jest's worker alive.
@@ -51,33 +55,29 @@ beforeAll(async () => {
     NativeModules[moduleName] = { addListener() {}, removeListeners() {} };
   }
   await loadAsync(fontSources);
+  jest.requireActual('../index');
+});
+afterAll(() => Promise.all(getApps().map(deleteApp)));
+
+it('defines the background task before anything renders', () => {
+  expect(isTaskDefined('sync-notifications')).toBe(true);
 });
 
-it('names a missing setting', () => {
+it('does not start Firebase before the first render', () => {
+  expect(getApps()).toEqual([]);
+});
+
+it('names a missing setting', async () => {
   const settings = { ...VALID_SETTINGS, ROLELIGHT_PUBLIC_FIREBASE_APP_ID: undefined };
 
-  expect(() => runEntry(settings)).toThrow(
+  await expect(renderEntry(settings)).rejects.toThrow(
     'invalid production configuration: ROLELIGHT_PUBLIC_FIREBASE_APP_ID is missing',
   );
 });
 
-// Runs last: a module that has loaded without an error is not evaluated again.
-describe('with valid settings', () => {
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+// Runs last, because the entry keeps the services that it has created.
+it('opens the sign-in screen with valid settings', async () => {
+  await renderEntry(VALID_SETTINGS);
 
-  beforeAll(() => runEntry(VALID_SETTINGS));
-  afterAll(() => deleteApp(getApp()));
-
-  it('defines the background task before anything renders', () => {
-    expect(isTaskDefined('sync-notifications')).toBe(true);
-  });
-
-  it('opens the sign-in screen', async () => {
-    const [, getRootComponent] = registerComponent.mock.lastCall;
-    const RootComponent = getRootComponent();
-
-    render(<RootComponent />);
-
-    expect(await screen.findByRole('heading', { name: 'Welcome back' })).toBeOnTheScreen();
-  });
+  expect(await screen.findByRole('heading', { name: 'Welcome back' })).toBeOnTheScreen();
 });

@@ -12,7 +12,7 @@ async function recordDebugLog(operation: () => Promise<void>) {
     await operation();
     return consoleLog.mock.calls.map((values) => values.join(' '));
   } finally {
-    setLogLevel('silent');
+    setLogLevel('error');
     consoleLog.mockRestore();
   }
 }

@@ -9,6 +9,8 @@ import { disableNetwork, terminate } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 import { App } from '../../src/App';
+import { runBackgroundCheck } from '../../src/data/notifications/backgroundSync';
+import { Launcher } from '../../src/Launcher';
 import { createAuthPersistence } from '../../src/services/core/createAuthPersistence';
 import { restartFirestoreNetwork } from '../../src/services/core/restartFirestoreNetwork';
 import { fontSources } from '../../src/theme/fontSources';
@@ -44,8 +46,13 @@ export class TestApp {
     if (!this.network.isConnected()) await disableNetwork(firestore);
     if (candidate) await signInWithEmailAndPassword(auth, candidate.email, candidate.password);
     jest.mocked(Linking.getInitialURL).mockResolvedValue(path === undefined ? null : `rolelight://${path}`);
+    this.services.backgroundTask.define(() => runBackgroundCheck(this.services));
     await prepare?.(this);
-    render(<App services={this.services} />);
+    render(
+      <Launcher storage={this.storage}>
+        <App services={this.services} />
+      </Launcher>,
+    );
   }
 
   /** Kills the app, losing everything in memory, and opens it again. */
