@@ -240,6 +240,19 @@ describe('editing the profile', () => {
     expect(screen.getByLabelText('Qualification')).toHaveDisplayValue('BSc Computer Science');
   });
 
+  it('opens no entry editor until the drafts have loaded', async () => {
+    const { app, uid } = await openApp({ education: [{}] }, 'profile');
+    await screen.findAllByText('Maya Okafor');
+    await app.goOffline();
+
+    await app.restart({
+      path: 'profile/edit/education',
+      prepare: ({ storage }) => storage.removeItem(`account/${uid}/cache/drafts`),
+    });
+
+    expect(await screen.findByText(/isn't saved on your phone yet/)).toBeOnTheScreen();
+  });
+
   it('restores a removed skill with Undo', async () => {
     await openApp({ skills: ['Java'] }, 'profile/edit/skills');
     await pressButton(/^Java$/);

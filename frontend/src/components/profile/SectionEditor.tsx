@@ -28,11 +28,23 @@ export function SectionEditor({ section, profile, ...formProps }: SectionEditorP
         </QueryStateView>
       );
     case 'skills':
-      return <SkillsEditor profile={profile} />;
+      return (
+        <QueryStateView queries={[draftsQuery]} errorTitle="Couldn't load your skills">
+          {() => <SkillsEditor profile={profile} />}
+        </QueryStateView>
+      );
     case 'experience':
-      return <ExperienceEditor profile={profile} />;
+      return (
+        <QueryStateView queries={[draftsQuery]} errorTitle="Couldn't load your experience">
+          {() => <ExperienceEditor profile={profile} />}
+        </QueryStateView>
+      );
     case 'education':
-      return <EducationEditor profile={profile} />;
+      return (
+        <QueryStateView queries={[draftsQuery]} errorTitle="Couldn't load your education">
+          {() => <EducationEditor profile={profile} />}
+        </QueryStateView>
+      );
     case 'preferences':
       return (
         <QueryStateView queries={[salaryQuery, draftsQuery]} errorTitle="Couldn't load your salary">
