@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, sizes, spacing, useTheme, type Tone } from '../../theme';
+import { radius, sizes, spacing, useIsTextLarge, useTheme, type Tone } from '../../theme';
 import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
@@ -24,6 +24,7 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   action?: ButtonAction;
+  /** Moves under the message when the text is large. */
   trailing?: ReactNode;
   /** `strip` runs from edge to edge under the header. */
   variant?: 'card' | 'strip';
@@ -42,6 +43,7 @@ export function Banner({
   isAnnounced = tone === 'danger',
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const announcement = title ? `${title}. ${message}` : message;
   useAnnouncement(isAnnounced ? announcement : undefined);
   return (
@@ -66,9 +68,10 @@ export function Banner({
               </Text>
             </Touchable>
           )}
+          {isTextLarge && <Row>{trailing}</Row>}
         </Stack>
       </Row>
-      {trailing}
+      {!isTextLarge && trailing}
     </Row>
   );
 }
