@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Launcher } from '@rolelight/frontend/src/Launcher';
-import { fontSources } from '@rolelight/frontend/src/theme/fontSources';
 import { loadAsync } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
+import { fontSources } from './fontSources';
 import './preview.css';
 
 // Release builds embed the fonts. Expo Go and the browser load them at run time.

@@ -1,9 +1,7 @@
 import { renderAsync, screen } from '@testing-library/react-native';
-import { loadAsync } from 'expo-font';
 import { isTaskDefined } from 'expo-task-manager';
 import { deleteApp, getApps } from 'firebase/app';
 import { AppRegistry, NativeModules } from 'react-native';
-import { fontSources } from '../src/theme/fontSources';
 
 // Without a Sentry DSN and a stored session, the app sends no request.
 const VALID_SETTINGS = {
@@ -54,7 +52,6 @@ beforeAll(async () => {
   for (const moduleName of ['Compressor', 'WebRTCModule']) {
     NativeModules[moduleName] = { addListener() {}, removeListeners() {} };
   }
-  await loadAsync(fontSources);
   jest.requireActual('../index');
 });
 afterAll(() => Promise.all(getApps().map(deleteApp)));

@@ -1,6 +1,5 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { loadAsync } from 'expo-font';
 import { AccessibilityInfo, Modal, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Button } from '../src/components/ui/Button';
@@ -14,14 +13,11 @@ import { UiProviders } from '../src/components/ui/UiProviders';
 import { ServicesContext } from '../src/contexts/ServicesContext';
 import { OfflineError } from '../src/data/core/connection';
 import { RootStack } from '../src/navigation/RootStack';
-import { fontSources } from '../src/theme/fontSources';
 import { pressButton } from './support/userActions';
 
 function renderWithProviders(element) {
   render(element, { wrapper: UiProviders });
 }
-
-beforeAll(() => loadAsync(fontSources));
 
 describe('Sheet', () => {
   const onClose = jest.fn();

@@ -1,4 +1,5 @@
 export * from './colors';
+export * from './iconCodePoints';
 export * from './metrics';
 export * from './typography';
 export * from './useIsTextLarge';

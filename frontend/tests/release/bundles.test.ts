@@ -37,7 +37,7 @@ describe.each(['android', 'ios'])('the %s production bundle', (platform) => {
     expect(readOutputFile(metadata.bundle).includes('demo-rolelight')).toBe(false);
   });
 
-  it('contains no font file but Ionicons', () => {
-    expect(sourcePaths.filter((path) => path.endsWith('.ttf'))).toEqual([expect.stringContaining('/Ionicons.ttf')]);
+  it('contains no second copy of an embedded font', () => {
+    expect(sourcePaths.filter((path) => path.endsWith('.ttf'))).toEqual([]);
   });
 });

@@ -2,7 +2,6 @@ import { connectToEmulators } from '@rolelight/dev/src/emulators/connectToEmulat
 import { LOOPBACK_HOST } from '@rolelight/dev/src/emulators/suites';
 import { getAdminFirestore, type TestUser } from '@rolelight/dev/src/fixtures';
 import { act, cleanupAsync, render } from '@testing-library/react-native';
-import { loadAsync } from 'expo-font';
 import { deleteApp } from 'firebase/app';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { disableNetwork, terminate } from 'firebase/firestore';
@@ -13,7 +12,6 @@ import { runBackgroundCheck } from '../../src/data/notifications/backgroundSync'
 import { Launcher } from '../../src/Launcher';
 import { createAuthPersistence } from '../../src/services/core/createAuthPersistence';
 import { restartFirestoreNetwork } from '../../src/services/core/restartFirestoreNetwork';
-import { fontSources } from '../../src/theme/fontSources';
 import { setCorruptStreamListener } from './corruptStreams';
 import { createTestServices, type TestServices } from './createTestServices';
 import { createMemoryStorage } from './memoryStorage';
@@ -117,6 +115,5 @@ setCorruptStreamListener(() => {
   for (const app of openApps) void restartFirestoreNetwork(app.services.firebase.firestore);
 });
 
-beforeAll(() => loadAsync(fontSources));
 afterEach(() => Promise.all(openApps.splice(0).map((app) => app.close())));
 afterAll(() => getAdminFirestore().terminate());

@@ -1,12 +1,8 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { fontFamilies, iconSizes, useTheme, type ColorRole, type IconSize } from '../../theme';
+import { StyleSheet, Text } from 'react-native';
+import { fontFamilies, iconCodePoints, iconSizes, useTheme, type ColorRole, type IconSize } from '../../theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
-
-// The stock component looks for a family named "ionicons", misses the embedded font and draws nothing at first.
-const Glyph = createIconSet(Ionicons.glyphMap, fontFamilies.icons, Ionicons.font.ionicons);
+export type IconName = keyof typeof iconCodePoints;
 
 interface IconProps {
   name: IconName;
@@ -17,5 +13,15 @@ interface IconProps {
 /** Decorative: the control or text beside it carries the accessible name. */
 export function Icon({ name, size = 'md', color = 'text' }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <Glyph aria-hidden name={name} size={iconSizes[size]} color={colors[color]} />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: iconSizes[size], color: colors[color] }]}
+    >
+      {String.fromCodePoint(iconCodePoints[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({ glyph: { fontFamily: fontFamilies.icons, userSelect: 'none' } });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { MAX_FONT_SCALE, maxFontScales, typography, useTheme, type ColorRole, type TextVariant } from '../../theme';
 
 export interface TextProps extends NativeTextProps {
@@ -13,9 +13,11 @@ export function Text({ variant = 'body', color = 'text', align, style, ...textPr
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScales[variant] ?? MAX_FONT_SCALE}
-      // flexShrink makes long text wrap inside a row instead of overflowing it.
-      style={[typography[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[styles.wrapping, styles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />
   );
 }
+
+// flexShrink makes long text wrap inside a row instead of overflowing it.
+const styles = StyleSheet.create({ ...typography, wrapping: { flexShrink: 1 } });
