@@ -1,5 +1,5 @@
-import { createDemoCandidate } from '../dev/src/seed';
-import { getVisibleText } from './support/controls';
+import { randomUUID } from 'node:crypto';
+import { createCandidate, createJob } from '../dev/src/fixtures';
 import { expect, test } from './support/test';
 
 const VIEWPORTS = [
@@ -7,6 +7,15 @@ const VIEWPORTS = [
   { width: 430, height: 932 },
   { width: 768, height: 1024 },
 ];
+
+// The database is shared, so a skill that only these jobs require puts them at the top of Home.
+async function createCandidateWithMatches(matchCount) {
+  const skillName = randomUUID().slice(0, 8);
+  for (let index = 0; index < matchCount; index += 1) {
+    await createJob({ title: `Engineer ${index}`, primarySkills: [skillName] });
+  }
+  return createCandidate({ profile: { skills: [skillName], experienceMonthsOverride: 24 } });
+}
 
 /** Returns the name and position of each control above the tab bar. */
 function listControlBounds(page) {
@@ -24,8 +33,9 @@ function listControlBounds(page) {
 for (const viewport of VIEWPORTS) {
   test(`Home replaces its snapshot without moving a control at ${viewport.width} pt`, async ({ app, page }) => {
     await page.setViewportSize(viewport);
-    await app.signIn(await createDemoCandidate());
-    await expect(getVisibleText(page, 'Your application')).toBeVisible();
+    const candidate = await createCandidateWithMatches(8);
+    await app.signIn(candidate);
+    await page.waitForFunction((key) => localStorage.getItem(key) !== null, `account/${candidate.uid}/homeSnapshot`);
     const continueLaunch = await app.restartUntilSnapshot();
     const snapshotBounds = await listControlBounds(page);
 

@@ -32,7 +32,7 @@ test('home, search and filters', async ({ app, page }) => {
 
 test('home snapshot', async ({ app, page }) => {
   await app.signIn(await createDemoCandidate());
-  await page.getByText('Your application').first().waitFor();
+  await page.getByTestId('job-list').waitFor();
   await app.restartUntilSnapshot();
   await captureScreen(page, 'home-snapshot');
 });
